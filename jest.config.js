@@ -1,0 +1,27 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const babel = expoPreset.transform['\\.[jt]sx?$'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testMatch: ['<rootDir>/test/{unit,content,build}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': babel },
+      transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/{screens,services}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: { '\\.mjs$': babel },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@gorhom|lucide-react-native|standard-navigation))',
+        ...expoPreset.transformIgnorePatterns.slice(1),
+      ],
+    },
+  ],
+};

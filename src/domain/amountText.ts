@@ -1,0 +1,53 @@
+import type { Amount, UnitSystem } from './amounts';
+import type { Ingredient } from './content';
+import { inUsMeasure } from './usMeasures';
+
+const GLYPH_BY_TWELFTHS: Record<number, string> = { 3: '¼', 4: '⅓', 6: '½', 8: '⅔', 9: '¾' };
+
+/** "1½", for a whole number of quarters or thirds. */
+export function fractionText(qty: number): string {
+  const twelfths = Math.round(qty * 12);
+  const whole = Math.floor(twelfths / 12);
+  const glyph = GLYPH_BY_TWELFTHS[twelfths % 12];
+  return glyph ? `${whole || ''}${glyph}` : String(whole);
+}
+
+/** "33.3" or "300", never "300.0". */
+export function decimalText(qty: number): string {
+  return String(Math.round(qty * 10) / 10);
+}
+
+function metricText({ qty, unit }: Amount, { countedIn }: Ingredient): string {
+  if (unit === 'g' || unit === 'ml') return `${decimalText(qty)} ${unit}`;
+  if (unit !== 'piece') return `${fractionText(qty)} ${unit}`;
+  return countedIn ? withNoun(qty, countedIn) : fractionText(qty);
+}
+
+function withNoun(qty: number, noun: string): string {
+  return `${fractionText(qty)} ${noun}${qty > 1 ? 's' : ''}`;
+}
+
+/** An amount as a recipe shows it: "300 g", "3⅔ cups (300 g)", "1½ tsp", "2". */
+export function amountText(amount: Amount, ingredient: Ingredient, units: UnitSystem): string {
+  const metric = metricText(amount, ingredient);
+  const us = units === 'us' ? inUsMeasure(amount, ingredient) : undefined;
+  if (!us) return metric;
+  const measure =
+    us.unit === 'cup' ? withNoun(us.qty, 'cup') : `${fractionText(us.qty)} ${us.unit}`;
+  return `${measure} (${metric})`;
+}
+
+/** The name of a food when no number goes with it: "onions", "rolled oats". */
+export function generalName(ingredient: Ingredient): string {
+  return ingredient.plural ?? ingredient.name;
+}
+
+/** The name that agrees with an amount: ½ onion, 1½ onions, 500 g tomatoes. */
+export function nameFor({ qty, unit }: Amount, ingredient: Ingredient): string {
+  return unit === 'piece' && qty <= 1 ? ingredient.name : generalName(ingredient);
+}
+
+/** "1½ onions", "150 g red lentils". */
+export function portionText(amount: Amount, ingredient: Ingredient, units: UnitSystem): string {
+  return `${amountText(amount, ingredient, units)} ${nameFor(amount, ingredient)}`;
+}

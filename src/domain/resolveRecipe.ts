@@ -1,0 +1,106 @@
+import { type Amount, scaled, type UnitSystem } from './amounts';
+import { generalName, portionText } from './amountText';
+import {
+  type Cookbook,
+  type Ingredient,
+  ingredientOf,
+  known,
+  type Recipe,
+  type RecipeIngredient,
+  type Step,
+  type Swap,
+} from './content';
+import type { SwapChoice } from './records';
+import { parseReferences } from './references';
+import { capitalize } from './words';
+
+export interface ResolvedLine {
+  /** The line as the recipe has it, before any swap. */
+  written: RecipeIngredient;
+  swap?: Swap;
+  /** What the cook really uses. */
+  ingredient: Ingredient;
+  /** For the recipe's base servings, unrounded. */
+  baseAmount: Amount;
+  /** Scaled and rounded: what the recipe shows, and what the shopping list adds up. */
+  amount: Amount;
+  note?: string;
+}
+
+export interface ResolvedRecipe {
+  recipe: Recipe;
+  servings: number;
+  lines: ResolvedLine[];
+}
+
+export interface TextPart {
+  text: string;
+  /** True for an ingredient with its amount. */
+  measured: boolean;
+}
+
+export interface ResolvedStep {
+  order: number;
+  parts: TextPart[];
+  text: string;
+  timer?: { name: string; seconds: number };
+}
+
+/** The one place where servings and swaps are applied to a recipe. */
+export function resolveRecipe(
+  cookbook: Cookbook,
+  recipe: Recipe,
+  servings: number,
+  choices: readonly SwapChoice[],
+): ResolvedRecipe {
+  const ownChoices = choices.filter((choice) => choice.recipeId === recipe.id);
+  const lines = recipe.ingredients.map((written): ResolvedLine => {
+    const choice = ownChoices.find(({ ingredientId }) => ingredientId === written.ingredientId);
+    const swap = written.swaps.find(({ ingredientId }) => ingredientId === choice?.replacementId);
+    const { ingredientId, qty, unit, note } = swap ?? written;
+    return {
+      written,
+      swap,
+      ingredient: ingredientOf(cookbook, ingredientId),
+      baseAmount: { qty, unit },
+      amount: scaled({ qty, unit }, servings / recipe.baseServings),
+      note,
+    };
+  });
+  return { recipe, servings, lines };
+}
+
+function fillIn(text: string, dish: ResolvedRecipe, units: UnitSystem): TextPart[] {
+  return parseReferences(text).map((piece) => {
+    if (typeof piece === 'string') return { text: piece, measured: false };
+    const { ingredient, baseAmount } = known(
+      dish.lines.find(({ written }) => written.ingredientId === piece.lineId),
+      `line "${piece.lineId}" in ${dish.recipe.id}`,
+    );
+    if (piece.share === 0) {
+      return { text: ingredient.shortName ?? generalName(ingredient), measured: false };
+    }
+    const amount = scaled(baseAmount, (piece.share * dish.servings) / dish.recipe.baseServings);
+    return { text: portionText(amount, ingredient, units), measured: true };
+  });
+}
+
+function plain(parts: TextPart[]): string {
+  return parts.map((part) => part.text).join('');
+}
+
+function resolveStep(step: Step, dish: ResolvedRecipe, units: UnitSystem): ResolvedStep {
+  const rewritten = dish.lines.map(({ swap }) => swap?.steps?.[step.order]).find(Boolean);
+  const { text, timerName, timerSeconds } = rewritten ?? step;
+  const parts = fillIn(text, dish, units);
+  const timer =
+    timerName && timerSeconds
+      ? { name: capitalize(plain(fillIn(timerName, dish, units))), seconds: timerSeconds }
+      : undefined;
+  return { order: step.order, parts, text: plain(parts), timer };
+}
+
+/** The method of a resolved recipe, with its own amounts written into each step. */
+export function methodOf(dish: ResolvedRecipe, units: UnitSystem): ResolvedStep[] {
+  return dish.recipe.steps.map((step) => resolveStep(step, dish, units));
+}
