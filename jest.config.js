@@ -8,7 +8,7 @@ module.exports = {
     {
       displayName: 'rules',
       testMatch: ['<rootDir>/test/{unit,content,build}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': babel },
+      transform: expoPreset.transform,
       transformIgnorePatterns: ['/node_modules/(?!expo/)'],
     },
     {

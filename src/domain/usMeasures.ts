@@ -37,8 +37,8 @@ const WEIGHTS: readonly Measure[] = [
   { unit: 'oz', size: 1, least: 1 / 4, marks: QUARTERS },
 ];
 
-/** Tighter than the promised 10%, so that a grain and its water never drift far apart. */
-const TOLERANCE = 0.07;
+/** A closer fit is tried first, so that a grain and its water do not drift far apart. */
+const TOLERANCES = [0.07, 0.1];
 
 function nearestMark(exact: number, { least, marks }: Measure): number {
   const whole = Math.floor(exact);
@@ -49,10 +49,12 @@ function nearestMark(exact: number, { least, marks }: Measure): number {
 }
 
 function largestThatFits(total: number, measures: readonly Measure[]): UsAmount | undefined {
-  for (const measure of measures) {
-    const exact = total / measure.size;
-    const qty = nearestMark(exact, measure);
-    if (Math.abs(qty - exact) <= exact * TOLERANCE) return { qty, unit: measure.unit };
+  for (const tolerance of TOLERANCES) {
+    for (const measure of measures) {
+      const exact = total / measure.size;
+      const qty = nearestMark(exact, measure);
+      if (Math.abs(qty - exact) <= exact * tolerance) return { qty, unit: measure.unit };
+    }
   }
   return undefined;
 }
