@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import colors from './assets/brand/colors.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.sorrel.reset';
@@ -20,7 +21,11 @@ const config: ExpoConfig = {
   scheme: 'sorrel',
   version,
   orientation: 'default',
+  icon: './assets/brand/icon.png',
+  web: { favicon: './assets/brand/favicon.png' },
+  // No `backgroundColor`: it takes one color, which would flash behind the other theme.
   userInterfaceStyle: 'automatic',
+  primaryColor: colors.iconGround,
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
@@ -40,6 +45,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     versionCode: BUILD_NUMBER,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/monochrome-icon.png',
+      backgroundColor: colors.iconGround,
+    },
     allowBackup: false,
     // Google Play keeps USE_EXACT_ALARM for alarm and calendar apps; this one the user grants.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -53,13 +63,28 @@ const config: ExpoConfig = {
     // Plugins edit a file in reverse order, so this one has to come before expo-notifications.
     './plugins/withoutPushEntitlement',
     './plugins/withoutDeviceTransfer',
+    [
+      './plugins/withAndroidTheme',
+      { 'android:windowBackground': colors.page, colorAccent: colors.control },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     'expo-iap',
-    'expo-notifications',
+    // The app is in English only, so a right-to-left phone must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: colors.vein }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/brand/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: colors.page.light,
+        dark: { image: './assets/brand/splash-dark.png', backgroundColor: colors.page.dark },
+      },
+    ],
   ],
 };
 
