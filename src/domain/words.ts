@@ -1,4 +1,4 @@
-import type { Aisle, Allergen } from './content';
+import type { Aisle, Allergen, Recipe } from './content';
 
 export const AISLE_NAMES: Record<Aisle, string> = {
   produce: 'Produce',
@@ -42,9 +42,14 @@ export function listed(words: readonly string[]): string {
   return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
 
-/** Typed text without its stray spaces. */
+/** "Day 1 dinner". */
+export function slotText({ day, mealType }: Recipe): string {
+  return `Day ${day} ${mealType}`;
+}
+
+/** Typed text without its stray spaces, and with each accented letter as one character. */
 export function tidy(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text.normalize().trim().replace(/\s+/g, ' ');
 }
 
 /** The form in which typed text is compared: no case, accents or stray spaces. */
