@@ -1,6 +1,7 @@
-import type { Amount, UnitSystem } from './amounts';
+import { type Amount, inBaseUnit, TSP_PER_TBSP, type UnitSystem } from './amounts';
 import type { Ingredient } from './content';
-import { inUsMeasure } from './usMeasures';
+import { inUsMeasure, type UsAmount } from './usMeasures';
+import { capitalize } from './words';
 
 const GLYPH_BY_TWELFTHS: Record<number, string> = { 3: '¼', 4: '⅓', 6: '½', 8: '⅔', 9: '¾' };
 
@@ -17,9 +18,23 @@ export function decimalText(qty: number): string {
   return String(Math.round(qty * 10) / 10);
 }
 
+/** Teaspoons in the fewest scoops that a set of measuring spoons allows: "¾ tsp", "1½ tbsp". */
+function spoonText(tsp: number): string {
+  const tbsp = tsp / TSP_PER_TBSP;
+  if (tbsp >= 1 && Number.isInteger(tbsp * 2)) return `${fractionText(tbsp)} tbsp`;
+  if (tbsp < 2) return `${fractionText(tsp)} tsp`;
+  return `${Math.floor(tbsp)} tbsp + ${fractionText(tsp % TSP_PER_TBSP)} tsp`;
+}
+
+function usText({ qty, unit }: UsAmount): string {
+  if (unit === 'tbsp') return spoonText(Math.round(qty * TSP_PER_TBSP * 2) / 2);
+  if (unit !== 'cup') return `${fractionText(qty)} ${unit}`;
+  return qty % 1 === 1 / 8 ? `${withNoun(Math.floor(qty), 'cup')} + 2 tbsp` : withNoun(qty, 'cup');
+}
+
 function metricText({ qty, unit }: Amount, { countedIn }: Ingredient): string {
   if (unit === 'g' || unit === 'ml') return `${decimalText(qty)} ${unit}`;
-  if (unit !== 'piece') return `${fractionText(qty)} ${unit}`;
+  if (unit !== 'piece') return spoonText(inBaseUnit({ qty, unit }).qty);
   return countedIn ? withNoun(qty, countedIn) : fractionText(qty);
 }
 
@@ -31,15 +46,17 @@ function withNoun(qty: number, noun: string): string {
 export function amountText(amount: Amount, ingredient: Ingredient, units: UnitSystem): string {
   const metric = metricText(amount, ingredient);
   const us = units === 'us' ? inUsMeasure(amount, ingredient) : undefined;
-  if (!us) return metric;
-  const measure =
-    us.unit === 'cup' ? withNoun(us.qty, 'cup') : `${fractionText(us.qty)} ${us.unit}`;
-  return `${measure} (${metric})`;
+  return us ? `${usText(us)} (${metric})` : metric;
 }
 
 /** The name of a food when no number goes with it: "onions", "rolled oats". */
 export function generalName(ingredient: Ingredient): string {
   return ingredient.plural ?? ingredient.name;
+}
+
+/** The same, to head a page or a row: "Onions". */
+export function titleName(ingredient: Ingredient): string {
+  return capitalize(generalName(ingredient));
 }
 
 /** The name that agrees with an amount: ½ onion, 1½ onions, 500 g tomatoes. */

@@ -80,3 +80,7 @@ export function mealsOf(cookbook: Cookbook, day: Day): [Recipe, Recipe, Recipe] 
     mealOf(cookbook, day, 'dinner'),
   ];
 }
+
+export function weeksOf({ days }: Cookbook): Day[][] {
+  return [days.slice(0, 7), days.slice(7)];
+}

@@ -1,3 +1,4 @@
+import type { Recipe } from './content';
 import { withItem } from './lists';
 import type { Cooking, Timer } from './records';
 
@@ -11,6 +12,11 @@ export function freshCooking(recipeId: string, servings: number): Cooking {
 
 export function cookingOf(kitchen: Kitchen, recipeId: string): Cooking | undefined {
   return kitchen.find((cooking) => cooking.recipeId === recipeId);
+}
+
+/** The step to show, even if an update has shortened the recipe since. */
+export function stepReached(cooking: Cooking, recipe: Recipe): number {
+  return Math.min(cooking.step, recipe.steps.length);
 }
 
 export function withCooking(kitchen: Kitchen, cooking: Cooking, now: number): Kitchen {

@@ -5,7 +5,9 @@ import type { DayProgress } from './records';
 type Progress = readonly DayProgress[];
 
 export function progressOn(progress: Progress, day: number): DayProgress {
-  return progress.find((entry) => entry.day === day) ?? { day, state: 'available', mealsCooked: [] };
+  return (
+    progress.find((entry) => entry.day === day) ?? { day, state: 'available', mealsCooked: [] }
+  );
 }
 
 export function isCompleted(progress: Progress, day: number): boolean {

@@ -5,7 +5,9 @@ import { MAX_REMINDER_LABEL_LENGTH, type Reminder, reminderSchema } from './reco
 import { capitalize, tidy } from './words';
 
 /** iOS keeps 64 notifications waiting. Eight daily reminders take 56 and leave room for timers. */
-export const MAX_REMINDERS_ON = 8;
+const MAX_REMINDERS_ON = 8;
+
+export const TOO_MANY_ON = `Only ${MAX_REMINDERS_ON} reminders can be on at once, because phones limit how many alerts an app may schedule. Switch one off first.`;
 
 export const WEEKDAYS = [
   { day: 1, name: 'Monday' },
@@ -29,10 +31,13 @@ export const reminderDraftSchema = reminderSchema.pick({ time: true, target: tru
 
 export type ReminderDraft = z.infer<typeof reminderDraftSchema>;
 
-export const STARTER_REMINDERS = {
-  meal: { time: '18:00', weekdays: [0, 1, 2, 3, 4, 5, 6], label: 'Start dinner', target: 'meal' },
-  shopping: { time: '10:00', weekdays: [0, 3], label: 'Go shopping', target: 'shopping' },
-} satisfies Record<Reminder['target'], ReminderDraft>;
+/** What a new reminder's form opens with: a suggestion for a target, or a plain evening one. */
+export function starterDraft(target?: string): ReminderDraft {
+  if (target === 'shopping')
+    return { time: '10:00', weekdays: [0, 3], label: 'Go shopping', target };
+  const label = target === 'meal' ? 'Start dinner' : '';
+  return { time: '18:00', weekdays: [0, 1, 2, 3, 4, 5, 6], label, target: 'meal' };
+}
 
 export const REMINDER_ID_PREFIX = 'reminder:';
 

@@ -12,6 +12,7 @@ import {
 } from './content';
 import type { SwapChoice } from './records';
 import { parseReferences } from './references';
+import { chosenFor } from './swaps';
 import { capitalize } from './words';
 
 export interface ResolvedLine {
@@ -55,8 +56,8 @@ export function resolveRecipe(
 ): ResolvedRecipe {
   const ownChoices = choices.filter((choice) => choice.recipeId === recipe.id);
   const lines = recipe.ingredients.map((written): ResolvedLine => {
-    const choice = ownChoices.find(({ ingredientId }) => ingredientId === written.ingredientId);
-    const swap = written.swaps.find(({ ingredientId }) => ingredientId === choice?.replacementId);
+    const chosenId = chosenFor(ownChoices, recipe, written.ingredientId);
+    const swap = written.swaps.find(({ ingredientId }) => ingredientId === chosenId);
     const { ingredientId, qty, unit, note } = swap ?? written;
     return {
       written,

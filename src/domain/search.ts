@@ -33,7 +33,10 @@ function wordsOf(text: string): string[] {
 }
 
 function singular(word: string): string {
-  return word.replace(/ies$/, 'y').replace(/oes$/, 'o').replace(/(...)s$/, '$1');
+  return word
+    .replace(/ies$/, 'y')
+    .replace(/oes$/, 'o')
+    .replace(/(...)s$/, '$1');
 }
 
 function namesOf({ name, plural = '', aliases }: Ingredient): string[] {

@@ -1,31 +1,32 @@
-import type { Cookbook, Recipe } from './content';
+import type { Recipe } from './content';
 import type { SwapChoice } from './records';
 
 type Choices = readonly SwapChoice[];
 
-/** Chooses one replacement in several recipes. Choosing the ingredient itself undoes the swap. */
+export function allowsSwap(recipe: Recipe, lineId: string, replacementId: string): boolean {
+  return recipe.ingredients.some(
+    (line) => line.ingredientId === lineId && line.swapIds.includes(replacementId),
+  );
+}
+
+function isFor(choice: SwapChoice, recipe: Recipe, lineId: string): boolean {
+  return choice.recipeId === recipe.id && choice.ingredientId === lineId;
+}
+
+/** The id of what a line is cooked with. A stored choice that the recipe does not offer is ignored. */
+export function chosenFor(choices: Choices, recipe: Recipe, lineId: string): string {
+  const id = choices.find((choice) => isFor(choice, recipe, lineId))?.replacementId;
+  return id && allowsSwap(recipe, lineId, id) ? id : lineId;
+}
+
+/** Chooses what a line is cooked with. Choosing the line's own ingredient undoes its swap. */
 export function withSwap(
   choices: Choices,
-  recipes: readonly Recipe[],
-  ingredientId: string,
+  recipe: Recipe,
+  lineId: string,
   replacementId: string,
 ): Choices {
-  const recipeIds = recipes.map(({ id }) => id);
-  const others = choices.filter(
-    (choice) => choice.ingredientId !== ingredientId || !recipeIds.includes(choice.recipeId),
-  );
-  const chosen = recipes
-    .filter((recipe) => allowsSwap(recipe, ingredientId, replacementId))
-    .map(({ id }) => ({ recipeId: id, ingredientId, replacementId }));
-  return [...others, ...chosen];
-}
-
-export function allowsSwap(recipe: Recipe, ingredientId: string, replacementId: string): boolean {
-  return recipe.ingredients.some(
-    (line) => line.ingredientId === ingredientId && line.swapIds.includes(replacementId),
-  );
-}
-
-export function otherRecipes(cookbook: Cookbook, recipe: Recipe): Recipe[] {
-  return [...cookbook.recipes.values()].filter(({ id }) => id !== recipe.id);
+  const others = choices.filter((choice) => !isFor(choice, recipe, lineId));
+  if (!allowsSwap(recipe, lineId, replacementId)) return others;
+  return [...others, { recipeId: recipe.id, ingredientId: lineId, replacementId }];
 }

@@ -3,8 +3,9 @@ import type { Timer } from './records';
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 
-export function startedTimer(step: number, name: string, seconds: number, now: number): Timer {
-  return { state: 'running', step, name, endsAt: now + seconds * SECOND_MS };
+/** A timer set to its full time and not yet running. `resumed` starts it. */
+export function woundTimer(step: number, name: string, seconds: number): Timer {
+  return { state: 'paused', step, name, remainingMs: seconds * SECOND_MS };
 }
 
 /** Negative once the timer has finished. */

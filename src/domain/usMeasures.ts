@@ -1,6 +1,7 @@
 import {
   type Amount,
   GRAMS_PER_OZ,
+  inBaseUnit,
   ML_PER_CUP,
   OZ_PER_LB,
   TSP_PER_CUP,
@@ -24,10 +25,19 @@ interface Measure {
 }
 
 const QUARTERS = [0, 1 / 4, 1 / 2, 3 / 4, 1];
+const THIRDS = [1 / 3, 2 / 3];
+
+const CUP: Measure = {
+  unit: 'cup',
+  size: TSP_PER_CUP,
+  least: 1 / 4,
+  marks: [...QUARTERS, ...THIRDS, 1 / 8],
+};
 
 const VOLUMES: readonly Measure[] = [
-  { unit: 'cup', size: TSP_PER_CUP, least: 1 / 4, marks: [...QUARTERS, 1 / 3, 2 / 3] },
+  CUP,
   { unit: 'tbsp', size: TSP_PER_TBSP, least: 1, marks: [0, 1 / 2, 1] },
+  { unit: 'tbsp', size: TSP_PER_TBSP, least: 1, marks: THIRDS },
   { unit: 'tsp', size: 1, least: 1 / 4, marks: QUARTERS },
 ];
 
@@ -60,11 +70,13 @@ function largestThatFits(total: number, measures: readonly Measure[]): UsAmount 
 }
 
 /**
- * A weight or volume as a US kitchen measures it. Undefined for spoons and pieces, which need no
+ * An amount as a US kitchen measures it. Undefined for pieces and a few spoons, which need no
  * converting, and for an amount so small that no US measure comes close to it.
  */
-export function inUsMeasure({ qty, unit }: Amount, food: Ingredient): UsAmount | undefined {
-  if (unit !== 'g' && unit !== 'ml') return undefined;
+export function inUsMeasure(amount: Amount, food: Ingredient): UsAmount | undefined {
+  const { qty, unit } = inBaseUnit(amount);
+  if (unit === 'piece') return undefined;
+  if (unit === 'tsp') return qty < TSP_PER_CUP / 2 ? undefined : largestThatFits(qty, [CUP]);
   const perCup = unit === 'ml' ? ML_PER_CUP : food.gramsPerCup;
   return perCup
     ? largestThatFits((qty / perCup) * TSP_PER_CUP, VOLUMES)

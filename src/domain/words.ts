@@ -36,6 +36,10 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
+export function peopleText(count: number): string {
+  return counted(count, 'person', 'people');
+}
+
 /** "milk, egg and soy". Hermes has no Intl.ListFormat. */
 export function listed(words: readonly string[]): string {
   if (words.length < 2) return words.join('');

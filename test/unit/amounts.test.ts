@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { scaled } from '../../src/domain/amounts';
 import { amountText, portionText } from '../../src/domain/amountText';
@@ -18,6 +18,9 @@ describe('scaling', () => {
     [1, 'piece', 3 / 2, '1½'],
     [0.75, 'tsp', 1 / 2, '½ tsp'],
     [2.3, 'g', 1 / 2, '1.2 g'],
+    [0.5, 'tbsp', 1 / 2, '¾ tsp'],
+    [1.5, 'tsp', 4, '2 tbsp'],
+    [3.5, 'tsp', 4, '4 tbsp + 2 tsp'],
   ])('%d %s times %d shows as %s', (qty, unit, factor, text) => {
     expect(shown(qty, unit, factor)).toBe(text);
   });
@@ -67,7 +70,9 @@ describe('US measures', () => {
     [15, 'ml', plain, '1 tbsp (15 ml)'],
     [454, 'g', plain, '1 lb (454 g)'],
     [200, 'g', plain, '7 oz (200 g)'],
+    [270, 'ml', plain, '1 cup + 2 tbsp (270 ml)'],
     [2, 'tbsp', plain, '2 tbsp'],
+    [16, 'tbsp', plain, '1 cup (16 tbsp)'],
   ])('%d %s (%#)', (qty, unit, ingredient, text) => {
     expect(shown(qty, unit, 1, ingredient, 'us')).toBe(text);
   });

@@ -25,9 +25,9 @@ export function refusalOf(items: OwnItems, text: string): string | undefined {
 }
 
 /** Adds an item. A repeat unchecks the one that is there; blank or refused text changes nothing. */
-export function withOwnItem(items: OwnItems, id: string, text: string): OwnItems {
-  if (!tidy(text) || refusalOf(items, text)) return items;
-  const item = items.find(sameAs(text)) ?? { id, text: tidy(text) };
+export function withOwnItem(items: OwnItems, text: string): OwnItems {
+  if (!fold(text) || refusalOf(items, text)) return items;
+  const item = items.find(sameAs(text)) ?? { id: fold(text), text: tidy(text) };
   return withItem(items, { ...item, checked: false }, sameAs(text));
 }
 

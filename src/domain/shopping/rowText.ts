@@ -1,7 +1,7 @@
 import type { UnitSystem } from '../amounts';
-import { generalName } from '../amountText';
+import { titleName } from '../amountText';
 import type { Ingredient } from '../content';
-import { capitalize, counted, slotText } from '../words';
+import { counted, slotText } from '../words';
 import { rowState } from './checks';
 import { type Need, plus } from './needs';
 import { quantityText, wholesIn } from './storeAmounts';
@@ -31,9 +31,16 @@ function soldBy(ingredient: Ingredient, units: UnitSystem): Whole | undefined {
   return { size: 1, text: (count) => quantityText(count, ingredient, units) };
 }
 
+/** "480 g, drained". */
+export function neededText(qty: number, ingredient: Ingredient, units: UnitSystem): string {
+  const quantity = quantityText(qty, ingredient, units);
+  const { baseUnit, weighed } = ingredient;
+  return weighed && baseUnit === 'g' ? `${quantity}, ${weighed}` : quantity;
+}
+
 export function rowText(need: Need, covered: number, units: UnitSystem): RowText {
   const { ingredient, total, uses } = need;
-  const name = capitalize(generalName(ingredient));
+  const name = titleName(ingredient);
   const quantity = (qty: number) => quantityText(qty, ingredient, units);
   const whole = soldBy(ingredient, units);
   const toBuy = (bought: number) => {
@@ -55,6 +62,5 @@ export function rowText(need: Need, covered: number, units: UnitSystem): RowText
   const meals = first && !second ? slotText(first.recipe) : `${uses.length} meals`;
   const amount = toBuy(0);
   if (amount === quantity(total)) return { name, amount, detail: meals };
-  const needed = [quantity(total), ingredient.weighed].filter(Boolean).join(', ');
-  return { name, amount, detail: `Need ${needed} · ${meals}` };
+  return { name, amount, detail: `Need ${neededText(total, ingredient, units)} · ${meals}` };
 }

@@ -1,5 +1,5 @@
 import type { UnitSystem } from '../amounts';
-import { counted } from '../words';
+import { peopleText } from '../words';
 import { type Checks, coveredQty, isChecked } from './checks';
 import { byAisle, type Need } from './needs';
 import { OWN_ITEMS_TITLE, type OwnItems } from './ownItems';
@@ -30,6 +30,7 @@ export function shareText(list: List): string | undefined {
     .filter(({ lines }) => lines.length > 0)
     .map(({ title, lines }) => [title, ...lines.map((line) => `- ${line}`)].join('\n'));
   if (blocks.length === 0) return undefined;
-  const people = counted(servings, 'person', 'people');
-  return [`Sorrel shopping: ${rangeText(range)}, for ${people}`, ...blocks].join('\n\n');
+  return [`Sorrel shopping: ${rangeText(range)}, for ${peopleText(servings)}`, ...blocks].join(
+    '\n\n',
+  );
 }

@@ -13,13 +13,6 @@ function upTo(step: number, qty: number): number {
   return wholesIn(qty, step) * step;
 }
 
-function spoonText(tsp: number): string {
-  const tbsp = tsp / TSP_PER_TBSP;
-  if (tbsp < 1) return `${fractionText(tsp)} tsp`;
-  if (Number.isInteger(tbsp * 2)) return `${fractionText(tbsp)} tbsp`;
-  return tbsp < 2 ? `${fractionText(tsp)} tsp` : `${fractionText(upTo(1 / 2, tbsp))} tbsp`;
-}
-
 function metricText(qty: number, unit: 'g' | 'ml'): string {
   const amount = upTo(qty > 1000 ? 50 : 5, qty);
   return amount < 1000 ? `${amount} ${unit}` : `${amount / 1000} ${unit === 'g' ? 'kg' : 'L'}`;
@@ -38,6 +31,9 @@ function usText(qty: number, unit: 'g' | 'ml'): string {
 export function quantityText(qty: number, ingredient: Ingredient, units: UnitSystem): string {
   const unit = ingredient.baseUnit;
   if (unit === 'piece') return amountText({ qty, unit }, ingredient, units);
-  if (unit === 'tsp') return spoonText(qty);
+  if (unit === 'tsp') {
+    const tsp = qty > 2 * TSP_PER_TBSP ? upTo(TSP_PER_TBSP / 2, qty) : qty;
+    return amountText({ qty: tsp, unit }, ingredient, 'metric');
+  }
   return units === 'us' ? usText(qty, unit) : metricText(qty, unit);
 }
