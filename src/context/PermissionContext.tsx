@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+
+import { requiredContext } from './requiredContext';
+import { useServices } from './ServicesContext';
+import type { NotificationService, Permission } from '../services/notifications';
+import { observable } from '../store/observable';
+
+function trackPermission(notifications: NotificationService) {
+  const { get, set, subscribe } = observable<Permission | undefined>(undefined);
+  return {
+    get,
+    subscribe,
+    async check() {
+      set(await notifications.permission());
+    },
+    /** Resolves to whether notifications may be shown. */
+    async ask() {
+      const granted = await notifications.requestPermission().catch(() => false);
+      set(granted ? 'granted' : 'denied');
+      return granted;
+    },
+  };
+}
+
+const [PermissionContext, useNotificationPermission] =
+  requiredContext<ReturnType<typeof trackPermission>>('notification permission');
+export { useNotificationPermission };
+
+export function PermissionProvider({ children }: { children: ReactNode }) {
+  const { notifications } = useServices();
+  const [permission] = useState(() => trackPermission(notifications));
+  return <PermissionContext value={permission}>{children}</PermissionContext>;
+}
