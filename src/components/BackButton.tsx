@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+
+import { IconButton, type IconButtonProps } from './IconButton';
+
+export function BackButton(props: Partial<IconButtonProps>) {
+  const navigation = useNavigation();
+  return (
+    <IconButton glyph={ArrowLeft} label="Go back" onPress={() => navigation.goBack()} {...props} />
+  );
+}

@@ -1,0 +1,22 @@
+import { Row } from './Stack';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import { useServices } from '../context/ServicesContext';
+
+/** Shows only on phones that delay alerts until the user allows exact alarms. */
+export function LateAlertsNote() {
+  const { openAlarmSettings } = useServices().notifications;
+  if (!openAlarmSettings) return null;
+  return (
+    <Row spread gap="xs">
+      <Text size="caption" tone="quiet">
+        Alerts can be late unless Sorrel may set alarms.
+      </Text>
+      <TextLink
+        label="Check"
+        aria-label="Check alarm settings"
+        onPress={() => openAlarmSettings()}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from './BackButton';
+import { Column, Frame, type FrameProps, useColumnPadding, useFooterPadding } from './Frame';
+import { TimerTray } from './TimerTray';
+import { space } from '../constants/layout';
+
+interface ScrollingProps {
+  /** Uses the room of a wide window instead of one column. */
+  broad?: boolean;
+  children: ReactNode;
+}
+
+function Scrolling({ broad, paddingTop, children }: ScrollingProps & { paddingTop: number }) {
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, useColumnPadding(broad), { paddingTop }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A scrolling screen above the tab bar. */
+export function TabPage(props: ScrollingProps) {
+  return (
+    <Frame>
+      <Scrolling {...props} paddingTop={space.m} />
+    </Frame>
+  );
+}
+
+interface PageProps extends ScrollingProps, Pick<FrameProps, 'ground'> {
+  /** For a screen with nothing behind it. */
+  withoutBack?: boolean;
+  /** Buttons that stay in view. */
+  footer?: ReactNode;
+}
+
+/** A scrolling screen that covers the tabs. */
+export function Page({ ground, withoutBack, footer, broad, children }: PageProps) {
+  const { bottom } = useSafeAreaInsets();
+  const footerPadding = useFooterPadding();
+  return (
+    <Frame ground={ground}>
+      {!withoutBack && (
+        <Column broad={broad}>
+          <BackButton style={styles.back} />
+        </Column>
+      )}
+      <Scrolling broad={broad} paddingTop={withoutBack ? space.l : space.xs}>
+        {children}
+      </Scrolling>
+      <TimerTray broad={broad} />
+      {footer ? (
+        <Column style={footerPadding}>{footer}</Column>
+      ) : (
+        <View style={{ height: Math.max(bottom, space.xs) }} />
+      )}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.m, paddingBottom: space.l },
+  back: { alignSelf: 'flex-start', marginLeft: -space.s, marginTop: space.xs },
+});

@@ -1,0 +1,110 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Eyebrow } from './Eyebrow';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Row, Stack } from './Stack';
+import { Heading } from './Text';
+import { COLUMN_WIDTH, corners, MOTION_MS, space } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import { themedStyles } from '../hooks/useTheme';
+
+interface SheetProps {
+  eyebrow: string;
+  title: string;
+  /** The button at its foot, which closes it. */
+  doneLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={props.style}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={[props.style, styles.backdrop]}
+      />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** A bottom sheet as tall as its content. It opens when mounted, and calls `onClose` once shut. */
+export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, gutter } = useLayout();
+  const close = () => sheet.current?.close();
+
+  return (
+    <Overlay label={title} onClose={close}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={top + space.l}
+          animationConfigs={{ duration: MOTION_MS }}
+          handleComponent={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2 - gutter) }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView style={corners.sheet}>
+            <Stack
+              gap="m"
+              style={[
+                styles.content,
+                { paddingHorizontal: gutter, paddingBottom: bottom + space.m },
+              ]}
+              onAccessibilityEscape={close}
+            >
+              <Row gap="xs">
+                <Stack fill gap="xxs">
+                  <Eyebrow label={eyebrow} />
+                  <Heading>{title}</Heading>
+                </Stack>
+                <IconButton glyph={X} label="Close" style={styles.close} onPress={close} />
+              </Row>
+              {children}
+              <Button label={doneLabel} onPress={close} />
+            </Stack>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: { ...corners.sheet, backgroundColor: colors.page },
+  content: { paddingTop: space.l },
+  close: { alignSelf: 'flex-start', marginRight: -space.xs },
+}));

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Column } from './Frame';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import { corners, MOTION_MS, space } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { themedStyles } from '../hooks/useTheme';
+import { hideToast, type ToastExtras } from '../services/toast';
+
+/** Clears the tab bar and pinned buttons. */
+const LIFT = 92;
+
+function Message({ text, undo }: ToastExtras & { text?: string }) {
+  const styles = useStyles();
+  useAnnouncement(text);
+  return (
+    <Column style={styles.column}>
+      <View role="status" style={styles.toast}>
+        <Text size="small" tone="page" style={styles.text}>
+          {text}
+        </Text>
+        {undo && (
+          <TextLink
+            label="Undo"
+            tone="page"
+            face="bold"
+            onPress={() => {
+              hideToast();
+              undo();
+            }}
+          />
+        )}
+      </View>
+    </Column>
+  );
+}
+
+const config: ToastConfig = {
+  // The library keeps a hidden toast mounted off the screen, where a screen reader would find it.
+  plain: ({ isVisible, text1, props }: ToastConfigParams<ToastExtras>) =>
+    isVisible && <Message text={text1} undo={props.undo} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  const { reduceMotion } = useLayout();
+  return (
+    <Toast
+      config={config}
+      type="plain"
+      position="bottom"
+      bottomOffset={bottom + LIFT}
+      swipeable={false}
+      animationConfig={{ type: 'timing', duration: reduceMotion ? 0 : MOTION_MS }}
+    />
+  );
+}
+
+// Taps pass through everything but Undo, so a toast never swallows a tick meant for a row under it.
+const useStyles = themedStyles((colors) => ({
+  column: { width: '100%', pointerEvents: 'box-none' },
+  toast: {
+    ...corners.note,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  text: { flex: 1, paddingVertical: 14, pointerEvents: 'none' },
+}));

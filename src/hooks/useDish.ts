@@ -1,0 +1,13 @@
+import { useSwaps } from './useSwaps';
+import { useCookbook } from '../context/CookbookContext';
+import { known, type Recipe } from '../domain/content';
+import { type ResolvedRecipe, resolveRecipe } from '../domain/resolveRecipe';
+
+export function useRecipe(id: string): Recipe {
+  return known(useCookbook().recipes.get(id), `recipe "${id}"`);
+}
+
+/** A recipe as this cook makes it: scaled, and with their swaps. */
+export function useDish(recipe: Recipe, servings: number): ResolvedRecipe {
+  return resolveRecipe(useCookbook(), recipe, servings, useSwaps());
+}

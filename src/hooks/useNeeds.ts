@@ -1,0 +1,16 @@
+import { usePreference } from './usePreference';
+import { useSelected } from './useRecords';
+import { useSwaps } from './useSwaps';
+import { useCookbook } from '../context/CookbookContext';
+import { countChecked } from '../domain/shopping/checks';
+import { type Need, needsFor } from '../domain/shopping/needs';
+import type { DayRange } from '../domain/shopping/ranges';
+
+/** What the household needs for some days, after swaps. */
+export function useNeeds({ first, last }: DayRange): Need[] {
+  return needsFor(useCookbook(), { first, last }, usePreference('servings'), useSwaps());
+}
+
+export function useCheckedCount(needs: readonly Need[]): number {
+  return useSelected('checks', (checks) => countChecked(needs, checks));
+}

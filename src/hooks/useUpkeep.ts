@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { useAppInFront } from './useAppInFront';
+import { onEveryMinute } from './useClock';
+import { useEntitlementSync } from './useEntitlement';
+import { useReminderSchedule } from './useReminderSchedule';
+import { useTimerAlerts } from './useTimerAlerts';
+import { useNotificationPermission } from '../context/PermissionContext';
+import { useStore } from '../context/StoreContext';
+
+/** The work that belongs to no screen and goes on for as long as the app runs. */
+export function useUpkeep() {
+  const { endIdleCooking } = useStore();
+  const permission = useNotificationPermission();
+  const inFront = useAppInFront();
+
+  useEffect(() => onEveryMinute(endIdleCooking), [endIdleCooking]);
+  useEffect(() => {
+    if (inFront) void permission.check();
+  }, [inFront, permission]);
+  useEntitlementSync();
+  useTimerAlerts();
+  useReminderSchedule();
+}
