@@ -1,0 +1,67 @@
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Eyebrow } from '../../components/Eyebrow';
+import { Stack } from '../../components/Stack';
+import { StepText } from '../../components/StepText';
+import { Strong, Text } from '../../components/Text';
+import { corners, space } from '../../constants/layout';
+import { useLayout } from '../../context/LayoutContext';
+import type { ResolvedStep } from '../../domain/resolveRecipe';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { themedStyles } from '../../hooks/useTheme';
+
+interface StepCardProps {
+  step: ResolvedStep;
+  steps: readonly ResolvedStep[];
+  /** What has no room to stay pinned, and scrolls with the step. */
+  above?: ReactNode;
+  below?: ReactNode;
+}
+
+/** About how much of the window each character of a step needs at the largest size, in points². */
+const AREA_PER_CHARACTER = 2000;
+
+export function StepCard({ step, steps, above, below }: StepCardProps) {
+  const styles = useStyles();
+  const { width, height, gutter, largeText, short } = useLayout();
+  const scrollView = useRef<ScrollView>(null);
+  const position = `Step ${step.order} of ${steps.length}`;
+  const next = steps[step.order];
+  const crowding = (step.text.length * AREA_PER_CHARACTER) / (width * height);
+  const fitted = crowding > 1.4 ? 'subheading' : 'heading';
+
+  useAnnouncement(`${position}. ${step.text}`);
+  useLayoutEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [step.order]);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      style={styles.card}
+      contentContainerStyle={[styles.content, { padding: short ? space.m : gutter }]}
+    >
+      {above}
+      <Stack role="status" gap="s" style={styles.step}>
+        <Eyebrow heading label={position} />
+        <StepText step={step} size={largeText ? 'subheading' : crowding > 1 ? fitted : 'step'} />
+      </Stack>
+      {below}
+      {next && (
+        <View style={styles.glimpse}>
+          <Text size="small" tone="quiet" numberOfLines={largeText ? 2 : 1}>
+            <Strong>Then: </Strong>
+            {next.text}
+          </Text>
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { ...corners.step, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.s },
+  step: { flexGrow: 1 },
+  glimpse: { paddingTop: space.s, borderTopWidth: 1, borderColor: colors.rule },
+}));

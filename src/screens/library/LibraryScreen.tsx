@@ -1,0 +1,66 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryRow, ROW_MARGIN } from './LibraryRow';
+import { NoRecipes } from './NoRecipes';
+import { NO_FILTERS, useLibrary } from './useLibrary';
+import { Frame, useColumnInset } from '../../components/Frame';
+import { space } from '../../constants/layout';
+import { useLayout } from '../../context/LayoutContext';
+import type { Found } from '../../domain/search';
+import type { TabScreenProps } from '../../navigation/routes';
+
+export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  // Each arrival with parameters brings a new object, and is obeyed once.
+  const [obeyed, setObeyed] = useState<typeof params>();
+  if (params !== obeyed) {
+    setObeyed(params);
+    if (params?.show === 'saved') setFilters({ ...NO_FILTERS, savedOnly: true });
+  }
+
+  // The field shows a keystroke first, and the rows follow it.
+  const listed = useDeferredValue(filters);
+  const found = useLibrary(listed);
+  const { roomy } = useLayout();
+  const inset = useColumnInset(roomy);
+  const list = useRef<FlashListRef<Found>>(null);
+  useScrollToTop(list);
+
+  return (
+    <Frame>
+      <FlashList
+        ref={list}
+        data={found}
+        numColumns={roomy ? 2 : 1}
+        keyExtractor={({ entry }) => entry.recipe.id}
+        getItemType={({ entry }) => (entry.locked ? 'locked' : 'open')}
+        renderItem={({ item }) => <LibraryRow entry={item.entry} through={item.through} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: inset - ROW_MARGIN, paddingVertical: space.m }}
+        ListHeaderComponent={
+          <View style={styles.block}>
+            <LibraryHeader
+              filters={filters}
+              count={found.length}
+              onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.block}>
+            <NoRecipes filters={listed} onChange={setFilters} />
+          </View>
+        }
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginHorizontal: ROW_MARGIN, marginBottom: space.xs },
+});
