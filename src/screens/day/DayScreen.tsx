@@ -1,0 +1,22 @@
+import { DayHeader } from './DayHeader';
+import { DayPlan } from './DayPlan';
+import { Page } from '../../components/Page';
+import { useCookbook } from '../../context/CookbookContext';
+import { useLayout } from '../../context/LayoutContext';
+import { dateText } from '../../domain/calendar';
+import { dayOf } from '../../domain/content';
+import { dateOfDay } from '../../domain/currentDay';
+import { usePreference } from '../../hooks/usePreference';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function DayScreen({ route }: StackScreenProps<'Day'>) {
+  const day = dayOf(useCookbook(), route.params.number);
+  const startDate = usePreference('startDate');
+  const { roomy } = useLayout();
+  return (
+    <Page key={day.number} broad={roomy}>
+      <DayHeader day={day} caption={startDate && dateText(dateOfDay(day.number, startDate))} />
+      <DayPlan day={day} />
+    </Page>
+  );
+}
