@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import {
   AndroidConfig,
   type ConfigPlugin,
@@ -7,6 +5,7 @@ import {
   withDangerousMod,
   XML,
 } from 'expo/config-plugins';
+import path from 'node:path';
 
 const RULES = 'data_extraction_rules';
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];

@@ -1,10 +1,10 @@
 // Prints the plan's nutrition per person and day, as the Markdown table of docs/content.md.
+import { dailyMean, dayTotal } from './planFigures';
 import days from '../src/data/days.json';
 import { ingredients } from '../src/data/ingredients';
 import { loadCookbook } from '../src/data/loadCookbook';
 import { recipes } from '../src/data/recipes';
 import type { Nutrient } from '../src/domain/nutrition';
-import { dailyMean, dayTotal } from './planFigures';
 
 const COLUMNS: readonly { heading: string; nutrient: Nutrient; decimals: number }[] = [
   { heading: 'Energy, kcal', nutrient: 'energyKcal100g', decimals: 0 },

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import sharp from 'sharp';
 
 const open = (name) => sharp(path.join(__dirname, '../../assets/brand', `${name}.png`));

@@ -1,10 +1,9 @@
+import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-
-import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins';
 
 import colors from '../../assets/brand/colors.json';
 import { version } from '../../package.json';

@@ -6,6 +6,7 @@
 import { mkdir } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+
 import { renderDish, type Dish } from './dish';
 import { writeContactSheet } from './output/contact-sheet';
 import { writeDraft, writeFinal } from './output/encode';

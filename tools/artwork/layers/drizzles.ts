@@ -1,4 +1,5 @@
 import type { Layer } from '../dish';
+import type { Paint } from './masses';
 import type { Path } from '../layout/paths';
 import type { Region } from '../layout/regions';
 import { smoothHeights } from '../renderer/blur';
@@ -15,7 +16,6 @@ import {
 } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
-import type { Paint } from './masses';
 
 /** Distance inside a poured line of [x, y, radius] beads, which lie about 1 apart. */
 function insideBeads(beads: Vector[], x: number, y: number) {

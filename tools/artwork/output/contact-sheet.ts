@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { DRAFT_FOLDER } from './files';
 
 const CARD = 390;

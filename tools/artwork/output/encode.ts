@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+
 import { renderDish } from '../dish';
-import { PICTURE_SIZE } from '../renderer/scene';
 import { draftFile, largeFile, smallFile } from './files';
+import { PICTURE_SIZE } from '../renderer/scene';
 
 type Rendering = ReturnType<typeof renderDish>;
 

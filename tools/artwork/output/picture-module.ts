@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';
+
 import { ASSET_FOLDER, idsIn, PICTURE_MODULE } from './files';
 
 /** Metro bundles only files that are named in a `require`, so the app needs them listed. */

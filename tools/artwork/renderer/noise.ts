@@ -1,5 +1,6 @@
 // Smooth noise from about -1 to 1, with features `size` across. Fractal noise adds finer detail.
 import { createNoise2D, createNoise3D } from 'simplex-noise';
+
 import { floor, hypot } from './math';
 import { seeded } from './random';
 

@@ -1,4 +1,5 @@
 import type { Vessel } from '../dish';
+import { FLOOR } from './floor';
 import { inset, rectangle } from '../layout/regions';
 import {
   abs,
@@ -13,7 +14,6 @@ import { noise2 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { material, mix } from '../renderer/surface';
-import { FLOOR } from './floor';
 
 const WOODS = {
   maple: [0xdcb67e, 0xb4844c],

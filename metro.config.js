@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { withInlineRequires } = require('./tools/inlineRequires');
+
+module.exports = withInlineRequires(getDefaultConfig(__dirname));
