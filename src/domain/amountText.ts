@@ -3,13 +3,15 @@ import type { Ingredient } from './content';
 import { inUsMeasure, type UsAmount } from './usMeasures';
 import { capitalize } from './words';
 
-const GLYPH_BY_TWELFTHS: Record<number, string> = { 3: '¼', 4: '⅓', 6: '½', 8: '⅔', 9: '¾' };
+/** Quarters, thirds and eighths are all whole numbers of these. */
+const PARTS = 24;
+const GLYPHS: Record<number, string> = { 3: '⅛', 6: '¼', 8: '⅓', 12: '½', 16: '⅔', 18: '¾' };
 
-/** "1½", for a whole number of quarters or thirds. */
+/** "1½", for a quantity that is already rounded to a kitchen fraction. */
 export function fractionText(qty: number): string {
-  const twelfths = Math.round(qty * 12);
-  const whole = Math.floor(twelfths / 12);
-  const glyph = GLYPH_BY_TWELFTHS[twelfths % 12];
+  const parts = Math.round(qty * PARTS);
+  const whole = Math.floor(parts / PARTS);
+  const glyph = GLYPHS[parts % PARTS];
   return glyph ? `${whole || ''}${glyph}` : String(whole);
 }
 

@@ -1,5 +1,5 @@
 import { type Amount, scaled, type UnitSystem } from './amounts';
-import { generalName, portionText } from './amountText';
+import { generalName, nameFor, portionText } from './amountText';
 import {
   type Cookbook,
   type Ingredient,
@@ -38,12 +38,15 @@ export interface TextPart {
   text: string;
   /** True for an ingredient with its amount. */
   measured: boolean;
+  preparation?: string;
 }
 
 export interface ResolvedStep {
   order: number;
   parts: TextPart[];
   text: string;
+  /** How the ingredients that go in here were to be prepared: "Onion, finely chopped". */
+  preparations: string[];
   timer?: { name: string; seconds: number };
 }
 
@@ -74,7 +77,7 @@ export function resolveRecipe(
 function fillIn(text: string, dish: ResolvedRecipe, units: UnitSystem): TextPart[] {
   return parseReferences(text).map((piece) => {
     if (typeof piece === 'string') return { text: piece, measured: false };
-    const { ingredient, baseAmount } = known(
+    const { ingredient, baseAmount, note } = known(
       dish.lines.find(({ written }) => written.ingredientId === piece.lineId),
       `line "${piece.lineId}" in ${dish.recipe.id}`,
     );
@@ -82,7 +85,8 @@ function fillIn(text: string, dish: ResolvedRecipe, units: UnitSystem): TextPart
       return { text: ingredient.shortName ?? generalName(ingredient), measured: false };
     }
     const amount = scaled(baseAmount, (piece.share * dish.servings) / dish.recipe.baseServings);
-    return { text: portionText(amount, ingredient, units), measured: true };
+    const preparation = note && `${capitalize(nameFor(amount, ingredient))}, ${note}`;
+    return { text: portionText(amount, ingredient, units), measured: true, preparation };
   });
 }
 
@@ -98,7 +102,8 @@ function resolveStep(step: Step, dish: ResolvedRecipe, units: UnitSystem): Resol
     timerName && timerSeconds
       ? { name: capitalize(plain(fillIn(timerName, dish, units))), seconds: timerSeconds }
       : undefined;
-  return { order: step.order, parts, text: plain(parts), timer };
+  const preparations = [...new Set(parts.flatMap(({ preparation }) => preparation ?? []))];
+  return { order: step.order, parts, text: plain(parts), preparations, timer };
 }
 
 /** The method of a resolved recipe, with its own amounts written into each step. */

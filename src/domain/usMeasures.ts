@@ -39,12 +39,14 @@ const VOLUMES: readonly Measure[] = [
   { unit: 'tbsp', size: TSP_PER_TBSP, least: 1, marks: [0, 1 / 2, 1] },
   { unit: 'tbsp', size: TSP_PER_TBSP, least: 1, marks: THIRDS },
   { unit: 'tsp', size: 1, least: 1 / 4, marks: QUARTERS },
+  { unit: 'tsp', size: 1, least: 1 / 8, marks: [1 / 8] },
 ];
 
 const WEIGHTS: readonly Measure[] = [
   { unit: 'lb', size: OZ_PER_LB, least: 1, marks: QUARTERS },
   { unit: 'oz', size: 1, least: 5, marks: [0, 1] },
   { unit: 'oz', size: 1, least: 1 / 4, marks: QUARTERS },
+  { unit: 'oz', size: 1, least: 1 / 8, marks: [1 / 8, ...THIRDS] },
 ];
 
 /** A closer fit is tried first, so that a grain and its water do not drift far apart. */

@@ -35,7 +35,9 @@ describe('scaling', () => {
         const amount = scaled({ qty: size / 100, unit }, servings / base);
         expect(amount.qty).toBeGreaterThan(0);
         expect(Math.abs(amount.qty - exact)).toBeLessThan(['g', 'ml'].includes(unit) ? 0.1 : 0.25);
-        expect(amountText(amount, plain, 'metric')).toMatch(/^(\d+(\.[1-9])?|\d*[¼½¾])( \w+)?$/);
+        expect(amountText(amount, plain, 'metric')).toMatch(
+          /^(\d+(\.[1-9])?|\d*[¼½¾])( \w+)?( \+ \d?[¼½¾]? tsp)?$/,
+        );
       }),
       SEEDED,
     );

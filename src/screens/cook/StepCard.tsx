@@ -20,7 +20,7 @@ interface StepCardProps {
 }
 
 /** About how much of the window each character of a step needs at the largest size, in points². */
-const AREA_PER_CHARACTER = 2000;
+const AREA_PER_CHARACTER = 1750;
 
 export function StepCard({ step, steps, above, below }: StepCardProps) {
   const styles = useStyles();
@@ -45,6 +45,7 @@ export function StepCard({ step, steps, above, below }: StepCardProps) {
       <Stack role="status" gap="s" style={styles.step}>
         <Eyebrow heading label={position} />
         <StepText step={step} size={largeText ? 'subheading' : crowding > 1 ? fitted : 'step'} />
+        {step.preparations.length > 0 && <Text tone="quiet">{step.preparations.join('\n')}</Text>}
       </Stack>
       {below}
       {next && (
