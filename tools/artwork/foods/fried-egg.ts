@@ -15,16 +15,16 @@ export const friedEgg: Food = (random) => ({
     sheet(
       scene,
       at,
-      190,
+      200,
       (x, y, surface) => {
         const depth =
-          136 -
+          146 -
           hypot(x * 0.93, y * 1.05) +
           12 * noise2(x, y, 140, seed) +
           4 * fractal2(x, y, 30, seed);
         if (depth < 0) return false;
         const yolk = hypot(x - yolkX, y * 1.03) / (54 + 1.5 * noise2(x, y, 50, seed));
-        const lace = smoothstep(20, 0, depth + 11 * fractal2(x, y, 60, seed + 2));
+        const lace = smoothstep(17, -2, depth + 15 * fractal2(x, y, 60, seed + 2));
         surface.height =
           level +
           5 * shoulder(depth, 10) +

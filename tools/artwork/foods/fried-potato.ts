@@ -1,3 +1,3 @@
 import { dice } from '../cuts/dice';
 
-export const friedPotato = dice({ colors: [0xf0c068, 0xe09c3c], skin: 0xa0602a, roast: 0.72 }, 40);
+export const friedPotato = dice({ colors: [0xfcd884, 0xf2b850], skin: 0xc0802e, roast: 0.56 }, 44);

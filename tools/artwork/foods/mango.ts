@@ -1,16 +1,15 @@
+import { chunk } from '../cuts/chunk';
 import { dice } from '../cuts/dice';
 import { fleshPainter, type Flesh } from '../cuts/flesh';
-import type { Solid } from '../layers/pieces';
-import { sauce } from '../layers/sauces';
-import { abs, max, smoothMax, smoothMin, smoothstep } from '../renderer/math';
+import { mixture, type Solid } from '../layers/pieces';
+import { abs, max, min, smoothMax, smoothMin, smoothstep } from '../renderer/math';
 import { noise3 } from '../renderer/noise';
 import { ellipsoid } from '../renderer/shapes';
 import { mix } from '../renderer/surface';
 
-const MANGO: Flesh = { colors: [0xffc01c, 0xfb9c0e], gloss: 0.9, glow: 0.95 };
+const MANGO: Flesh = { colors: [0xffc824, 0xfca410], gloss: 0.9, glow: 0.95 };
 
-export const mangoCube = dice(MANGO, 60);
-export const crushedMango = sauce(...MANGO.colors, { gloss: 0.9, texture: 0.6 });
+export const mangoCube = mixture([dice(MANGO, 58), 1], [chunk(MANGO, [64, 54, 42]), 1]);
 
 /** One cheek, scored and pushed inside out so that its cubes stand apart. */
 export const mangoCheek: Solid = (random) => {
@@ -25,7 +24,7 @@ export const mangoCheek: Solid = (random) => {
   return {
     half: [186, 140, 50],
     shape(x, y, z) {
-      const gaps = 0.14 * (z + 18) - smoothMin(toScore(x, z), toScore(y, z), 3);
+      const gaps = min(z + 8, 0.14 * (z + 18) - smoothMin(toScore(x, z), toScore(y, z), 3));
       return 0.85 * smoothMax(max(body(x, y, z), -z - 40), gaps, 4);
     },
     grain: (x, y, z) => 0.2 * noise3(x * 0.3, y, z, 7),

@@ -10,8 +10,8 @@ export const setEgg: Paint = (x, y, surface, depth) => {
   const ripple = noise2(x + 22 * noise2(x, y, 70, 3), y + 22 * noise2(x, y, 70, 5), 105);
   const crease = bell(ripple, 0.14) * smoothstep(-0.3, 0.5, noise2(x, y, 120, 8));
   const heat =
-    0.3 +
-    0.4 * noise2(x, y, 190, 2) +
+    0.46 +
+    0.3 * noise2(x, y, 190, 2) +
     0.36 * fractal2(x, y, 28) -
     0.4 * crease +
     0.3 * smoothstep(10, 0, depth);
@@ -19,7 +19,7 @@ export const setEgg: Paint = (x, y, surface, depth) => {
   mix(surface, 0xfce896, 0.3 + 0.5 * fractal2(x, y, 50, 4));
   mix(surface, 0xe8a42c, 0.85 * smoothstep(0.3, 0.7, heat));
   mix(surface, 0xbc6c1c, 0.7 * smoothstep(0.6, 1.05, heat));
-  surface.height += 1.2 * fractal2(x, y, 36) - 2.2 * crease;
+  surface.height += 1.2 * fractal2(x, y, 36) - 3.5 * crease;
   surface.bump = 0.15 * noise2(x, y, 7);
 };
 

@@ -7,15 +7,15 @@ import { material, mix, type Surface } from '../renderer/surface';
 
 /** Berries that burst in the batter and stained it. */
 function bakeInBerries(x: number, y: number, surface: Surface, cover: number) {
-  const { distance, id } = cells(x + 3 * noise2(x, y, 30), y + 3 * noise2(x, y, 30, 1), 92);
-  if (id < 0.25) return;
-  const t = distance / (0.15 + 0.08 * id) + 2 * (1 - cover);
-  mix(surface, 0xf0d08c, 0.75 * smoothstep(1.9, 1.3, t));
-  mix(surface, 0x7c3060, 0.9 * smoothstep(1.35, 0.95, t + 0.15 * noise2(x, y, 16)));
-  mix(surface, 0x2a1e44, smoothstep(1, 0.8, t));
-  surface.height += 6 * smoothstep(1, 0.1, t) - 4 * smoothstep(1.6, 0.9, t);
-  surface.gloss += 0.6 * smoothstep(1.1, 0.9, t);
-  surface.rough -= 0.25 * smoothstep(1.1, 0.9, t);
+  const { distance, id } = cells(x + 3 * noise2(x, y, 44), y + 3 * noise2(x, y, 44, 1), 96);
+  if (id < 0.2) return;
+  const t = distance / (0.17 + 0.08 * id) + 2 * (1 - cover);
+  const skin = smoothstep(1, 0.85, t);
+  // An even halo would make each berry an eye.
+  mix(surface, 0x6a3860, 0.85 * smoothstep(1.4, 0.9, t + 0.35 * noise2(x, y, 34)));
+  mix(surface, 0x2c2850, skin);
+  mix(surface, 0x56608e, 0.6 * skin * smoothstep(-0.5, 0.7, fractal2(x, y, 22)));
+  surface.height += 4 * smoothstep(1.05, 0.3, t) - 2.5 * smoothstep(1.4, 0.9, t);
 }
 
 /** Griddled gold on its face, and pale where the side rose clear of the pan. */
@@ -30,12 +30,12 @@ function griddled(at: Point): Paint {
       face *
       (0.66 +
         0.2 * bell(depth - 38, 14) +
-        0.22 * fractal2(x, y, 110) +
+        0.3 * fractal2(x, y, 110) +
         0.13 * fractal2(x, y, 17) -
         0.15 * pore);
-    material(surface, 0xf6dea2, 0.22, 0.42, 0.6);
-    mix(surface, 0xe6a844, smoothstep(0, 0.5, heat));
-    mix(surface, 0xb0621c, smoothstep(0.42, 1.05, heat));
+    material(surface, 0xf0d49a, 0.22, 0.42, 0.6);
+    mix(surface, 0xe0a64e, smoothstep(0, 0.5, heat));
+    mix(surface, 0xa45e22, smoothstep(0.42, 1.05, heat));
     surface.height += 8 * smoothstep(0, 140, depth) - pore * (1.6 - 1.2 * face);
     surface.bump = 0.25 * fractal2(x, y, 9);
     bakeInBerries(x, y, surface, smoothstep(14, 34, depth));
@@ -44,7 +44,7 @@ function griddled(at: Point): Paint {
 
 /** A blueberry pancake whose top is about `level` above the table. */
 export function pancake(at: Point, radius: number, level: number): Layer {
-  return slab(griddled(at), ragged(disc(at, radius), 9, 150), {
+  return slab(griddled(at), ragged(disc(at, radius), 8, 240), {
     base: 0,
     thickness: level,
     round: 24,

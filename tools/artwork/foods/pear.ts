@@ -11,27 +11,27 @@ export const goldenPearWedge: Solid = (random) => {
   const sear = random(0.75, 1.05);
   const back = (x: number, y: number) =>
     smoothMin(
-      ellipsoid(x + a * 0.34, y + 40, 0.1, a * 0.66, 84, 84),
-      ellipsoid(x - a * 0.4, y + 40, 0.1, a * 0.6, 40, 40),
-      22,
+      ellipsoid(x + a * 0.34, y + 40, 0.1, a * 0.66, 90, 90),
+      ellipsoid(x - a * 0.3, y + 40, 0.1, a * 0.7, 48, 48),
+      24,
     );
-  const core = (x: number, y: number) => 15 * bell(x + a * 0.34, 42) - y - 40;
+  const core = (x: number, y: number) => 7 * bell(x + a * 0.34, 36) - y - 46;
   return {
-    half: [a + 4, 52, 20],
+    half: [a + 4, 58, 21],
     shape: (x, y, z) =>
       0.85 * smoothMax(smoothMax(back(x, y), core(x, y), 8), abs(z) - 12 - y * 0.13, 7),
     grain: (x, y, z) => 0.1 * noise3(x, y, z, 5, seed) + 0.6 * noise3(x * 0.5, y, z, 22, seed),
     paint(x, y, z, surface) {
       const heat =
         sear *
-        (0.36 +
+        (0.3 +
           0.42 * bell(max(back(x, y), core(x, y)) + 5, 10) +
           0.5 * fractal3(x * 0.5, y, z, 46, seed) +
           0.06 * noise2(x, y, 4));
       material(surface, 0xf8e4a0, 0.9, 0.12, 0.85);
       mix(surface, 0xeab040, smoothstep(0.1, 0.55, heat));
       mix(surface, 0xa85414, smoothstep(0.45, 1.05, heat));
-      mix(surface, 0x96902a, 0.9 * smoothstep(-7, -4, back(x, y)));
+      mix(surface, 0xa89c34, 0.9 * smoothstep(-7, -4, back(x, y)));
     },
   };
 };

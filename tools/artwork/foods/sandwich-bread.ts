@@ -19,15 +19,15 @@ export function sandwichSlice(at: Point, half: number, turn: number): Region {
 const friedCustard: Paint = (x, y, surface, depth) => {
   const lace = fractal2(x + 8 * noise2(x, y, 26), y + 8 * noise2(x, y, 26, 2), 38);
   const heat =
-    0.52 +
-    0.36 * lace +
+    0.62 +
+    0.32 * lace +
     0.26 * noise2(x, y, 150) +
     0.1 * noise2(x, y, 6) -
     0.32 * bell(depth - 26, 14);
   const crust = smoothstep(19, 11, depth + 4 * noise2(x, y, 24));
   material(surface, 0xf6d47c, 0.4, 0.3, 0.6);
   mix(surface, 0xe2a038, smoothstep(0.15, 0.55, heat));
-  mix(surface, 0x9c5016, smoothstep(0.48, 1, heat));
+  mix(surface, 0x964a14, smoothstep(0.48, 1, heat));
   mix(surface, 0x9c581e, crust);
   mix(surface, 0x5a2a0e, 0.7 * crust * smoothstep(-0.3, 0.6, fractal2(x, y, 50, 7)));
   surface.height += 5 * smoothstep(20, 130, depth) + 1.3 * lace + 2 * crust;

@@ -1,9 +1,23 @@
-import { chunk } from '../cuts/chunk';
-import { crumble } from '../cuts/crumble';
+import { fleshPainter } from '../cuts/flesh';
+import type { Solid } from '../layers/pieces';
+import { lerp } from '../renderer/math';
+import { fractal3 } from '../renderer/noise';
+import { box } from '../renderer/shapes';
 
-/** A curd of tofu, yellow with turmeric. */
-export const tofuCurd = chunk(
-  { colors: [0xf4c840, 0xfae088], gloss: 0.3, glow: 0.85, roast: 0.25 },
-  [52, 42, 30],
-);
-export const tofuCrumb = crumble({ colors: [0xf8d460, 0xeab028] }, 16, 43);
+/** A torn curd of tofu, yellow with turmeric and paler where it broke. */
+export const tofuCurd: Solid = (random) => {
+  const r = lerp(13, 36, random() ** 1.5);
+  const seed = random(0, 99);
+  const paint = fleshPainter(
+    { colors: [0xf4bc2c, 0xfce488], gloss: 0.4, glow: 0.9, roast: 0.3 },
+    random,
+  );
+  return {
+    half: [r * 1.5, r * 1.2, r],
+    shape: (x, y, z) =>
+      0.65 *
+      (box(x, y, z, r * 1.15, r * 0.85, r * 0.62, r * 0.45) +
+        r * 0.3 * fractal3(x, y, z, r * 1.5 + 6, seed)),
+    paint: (x, y, z, surface) => paint(x, y, z, surface),
+  };
+};

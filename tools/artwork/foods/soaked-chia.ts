@@ -7,12 +7,12 @@ import { mix, stain } from '../renderer/surface';
 export function withChia(paint: Paint, share: number): Paint {
   return (x, y, surface, depth) => {
     paint(x, y, surface, depth);
-    const { distance, id } = cells(x + 2.5 * noise2(x, y, 14), y + 2.5 * noise2(x, y, 14, 3), 14);
+    const { distance, id } = cells(x + 1.4 * noise2(x, y, 16), y + 1.4 * noise2(x, y, 16, 3), 12);
     if (id > share) return;
     const nearTop = id / share;
-    const gel = smoothstep(0.58, 0.1, distance);
-    stain(surface, 0xd8d0c4, 0.7 * gel * nearTop);
-    mix(surface, 0x3a3028, (0.3 + 0.7 * nearTop) * smoothstep(0.27, 0.16, distance));
-    surface.bump += 1.1 * gel * nearTop;
+    const gel = smoothstep(0.6, 0.1, distance);
+    stain(surface, 0xdcccb0, 0.8 * gel);
+    mix(surface, 0x4c3e32, (0.25 + 0.72 * nearTop) * smoothstep(0.3, 0.17, distance));
+    surface.bump += 1.5 * gel * nearTop;
   };
 }

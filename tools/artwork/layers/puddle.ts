@@ -1,7 +1,7 @@
 import type { Layer } from '../dish';
 import type { Region } from '../layout/regions';
 import { smoothHeights } from '../renderer/blur';
-import { clamp, shoulder } from '../renderer/math';
+import { clamp, hypot, max, shoulder, smoothMax, smoothstep } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
 import type { Paint } from './masses';
@@ -17,10 +17,29 @@ export function puddle(paint: Paint, region: Region): Layer {
       if (depth < 0) return false;
       scene.read(pixel, surface);
       paint(x, y, surface, depth);
-      surface.height = under + 0.1 + shoulder(depth, 9) * (3.5 + noise2(x, y, 55));
-      surface.bump = clamp(smooth[pixel]! - under, -2, 2);
+      surface.height = under + 0.1 + 2 * shoulder(depth, 6);
+      // A broad meniscus and slow ripples catch the window, which is what makes it look wet.
+      surface.bump =
+        clamp(smooth[pixel]! - under, -1, 1) +
+        smoothstep(-10, 20, depth) * (7 + 2.6 * noise2(x, y, 60));
       return true;
     });
+  };
+}
+
+/** A pool and the runs that flow into it, as one outline. */
+export function joined(pool: Region, ...runs: Region[]): Region {
+  const [poolX, poolY] = pool.center;
+  return {
+    center: pool.center,
+    reach:
+      10 +
+      max(
+        pool.reach,
+        ...runs.map(({ center: [x, y], reach }) => hypot(x - poolX, y - poolY) + reach),
+      ),
+    depth: (x, y) =>
+      runs.reduce((deepest, run) => smoothMax(deepest, run.depth(x, y), 36), pool.depth(x, y)),
   };
 }
 

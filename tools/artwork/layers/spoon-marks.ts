@@ -6,8 +6,9 @@ import type { Paint } from './masses';
 export function swooped(paint: Paint, relief = 9, size = 150): Paint {
   return (x, y, surface, depth) => {
     const stroke = noise2(x * 0.55 + size * 0.3 * noise2(x, y, size * 1.4, 2), y + x * 0.3, size);
-    const ridge = (1 - sqrt(stroke * stroke + 0.012)) ** 2;
+    const ridge = (1 - sqrt(stroke * stroke + 0.03)) ** 2;
     paint(x, y, surface, depth);
-    surface.height += relief * smoothstep(0, 24, depth) * (ridge - 0.4 + 0.02 * sin(stroke * 22));
+    surface.height +=
+      relief * smoothstep(0, size * 0.4, depth) * (ridge - 0.4 + 0.02 * sin(stroke * 22));
   };
 }
