@@ -1,8 +1,9 @@
 import { type ExpoConfig, getConfig } from 'expo/config';
 import path from 'node:path';
 
+const root = path.resolve(__dirname, '..');
 const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments } = getConfig(
-  path.resolve(__dirname, '..'),
+  root,
   { skipPlugins: true },
 ).exp;
 
@@ -14,7 +15,7 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   experiments,
-  web: { favicon: '../assets/brand/favicon.png' },
+  web: { favicon: path.join(root, 'assets/brand/favicon.png') },
 };
 
 export default config;

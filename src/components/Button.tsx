@@ -21,12 +21,15 @@ const TONES: Record<Kind, ColorRole> = { main: 'page', outline: 'text', danger: 
 export function Button(props: ButtonProps) {
   const { label, kind = 'main', small, leading, trailing, style, ...rest } = props;
   const styles = useStyles();
-  const { largeText } = useLayout();
+  const { largeText, wordWide } = useLayout();
   const tone = TONES[kind];
   // With large text the label starts from body size, or a pinned button would fill the screen.
   const largeSize = largeText ? 'body' : 'subheading';
   return (
-    <Touchable {...rest} style={[styles.button, !small && styles.large, styles[kind], style]}>
+    <Touchable
+      {...rest}
+      style={[styles.button, !small && styles.large, wordWide && styles.tight, styles[kind], style]}
+    >
       {leading && <Icon glyph={leading} tone={tone} size={small ? 16 : 20} />}
       <Text
         size={small ? 'small' : largeSize}
@@ -53,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xxs,
     borderWidth: 1,
   },
+  tight: { gap: space.xxs, paddingHorizontal: space.xs },
   large: { minHeight: MAIN_BUTTON_HEIGHT },
   main: { backgroundColor: colors.text, borderColor: colors.text },
   outline: { borderColor: colors.edge },

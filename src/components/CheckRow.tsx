@@ -6,6 +6,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { space } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
 import { useServices } from '../context/ServicesContext';
 
 interface CheckRowProps {
@@ -19,19 +20,20 @@ interface CheckRowProps {
 /** A row that is a checkbox from edge to edge. */
 export function CheckRow({ label, checked, onPress, children }: CheckRowProps) {
   const { haptics } = useServices();
+  const { wordWide } = useLayout();
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      style={styles.row}
+      style={[styles.row, !wordWide && styles.beside]}
       onPress={() => {
         haptics.tap();
         onPress();
       }}
     >
       <CheckMark checked={checked} />
-      <Stack fill>{children}</Stack>
+      <Stack fill={!wordWide}>{children}</Stack>
     </Touchable>
   );
 }
@@ -46,13 +48,8 @@ export function CheckName({ name, checked }: { name: string; checked: boolean })
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    minHeight: 54,
-    paddingVertical: space.xs,
-  },
+  row: { gap: space.s, minHeight: 54, paddingVertical: space.xs },
+  beside: { flexDirection: 'row', alignItems: 'center' },
   // It keeps its weight: a lighter face would wrap differently and resize the row.
   struck: { textDecorationLine: 'line-through' },
 });

@@ -8,13 +8,19 @@ import { themedStyles } from '../hooks/useTheme';
 interface DishPictureProps {
   recipe: Recipe;
   /** Lists use `small`, so that they never decode the large file. */
-  version: 'large' | 'small' | 'blurred';
+  version: 'large' | 'small';
+  blurRadius?: number;
   /** Must give it a size, so that nothing moves when the picture arrives. */
   style: StyleProp<ViewStyle>;
 }
 
 /** A dish's picture. Its title is always beside it, so screen readers skip it. */
-export function DishPicture({ recipe: { id, picture }, version, style }: DishPictureProps) {
+export function DishPicture({
+  recipe: { id, picture },
+  version,
+  blurRadius,
+  style,
+}: DishPictureProps) {
   const styles = useStyles();
   const large = version === 'large';
   return (
@@ -23,7 +29,7 @@ export function DishPicture({ recipe: { id, picture }, version, style }: DishPic
         source={large ? picture.large : picture.small}
         placeholder={large ? picture.small : undefined}
         placeholderContentFit="cover"
-        blurRadius={version === 'blurred' ? 10 : undefined}
+        blurRadius={blurRadius}
         recyclingKey={id}
         cachePolicy="memory"
         accessibilityLabel=""
@@ -46,7 +52,8 @@ export function Thumbnail({
   return (
     <DishPicture
       recipe={recipe}
-      version={blurred ? 'blurred' : 'small'}
+      version="small"
+      blurRadius={blurred ? 3 : undefined}
       style={[shape, { width: size, height: size }]}
     />
   );

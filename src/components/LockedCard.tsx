@@ -20,7 +20,7 @@ export function LockedCard({ title, ground = 'card', children }: LockedCardProps
   const navigation = useNavigation();
   return (
     <Note ground={ground}>
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         <Icon glyph={Lock} />
         <Heading size="subheading">{title}</Heading>
       </Row>

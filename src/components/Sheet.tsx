@@ -56,7 +56,7 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const { width, gutter } = useLayout();
+  const { width, gutter, cramped } = useLayout();
   const close = () => sheet.current?.close();
 
   return (
@@ -88,10 +88,11 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
               <Row gap="xs">
                 <Stack fill gap="xxs">
                   <Eyebrow label={eyebrow} />
-                  <Heading>{title}</Heading>
+                  {!cramped && <Heading>{title}</Heading>}
                 </Stack>
                 <IconButton glyph={X} label="Close" style={styles.close} onPress={close} />
               </Row>
+              {cramped && <Heading>{title}</Heading>}
               {children}
               <Button label={doneLabel} onPress={close} />
             </Stack>

@@ -12,8 +12,8 @@ interface TimerDigitsProps extends Pick<TextProps, 'face' | 'tone'> {
   size: TypeSize;
 }
 
-/** The typeface's digits differ in width, so each gets a cell as wide as the widest, in ems. */
-const CELL = { regular: 0.66, bold: 0.72 };
+/** The typeface's digits differ in width, so each gets a fixed cell, here in ems. */
+const CELL = { regular: 0.62, bold: 0.68 };
 
 /** The time left, and the only part of the app that a running timer redraws. */
 export function TimerDigits({ timer, ...look }: TimerDigitsProps) {

@@ -19,6 +19,8 @@ interface Layout {
   roomy: boolean;
   /** A line holds few words, so things that share a row go one above the other. */
   cramped: boolean;
+  /** A line holds one long word, and nothing beside it. */
+  wordWide: boolean;
   /** The window holds few lines, so little can stay pinned. */
   short: boolean;
   reduceMotion: boolean;
@@ -58,6 +60,7 @@ export function LayoutProvider({ children }: { children: ReactNode }) {
     wide,
     roomy: wide && width / fontScale >= 600,
     cramped: Math.min(width, COLUMN_WIDTH) / fontScale < 275,
+    wordWide: width / fontScale < 180,
     short: height / fontScale < 520,
     reduceMotion,
   };

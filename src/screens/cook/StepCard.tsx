@@ -6,6 +6,7 @@ import { Stack } from '../../components/Stack';
 import { StepText } from '../../components/StepText';
 import { Strong, Text } from '../../components/Text';
 import { corners, space } from '../../constants/layout';
+import type { TypeSize } from '../../constants/typography';
 import { useLayout } from '../../context/LayoutContext';
 import type { ResolvedStep } from '../../domain/resolveRecipe';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -22,14 +23,22 @@ interface StepCardProps {
 /** About how much of the window each character of a step needs at the largest size, in points². */
 const AREA_PER_CHARACTER = 1750;
 
+/** The largest type in which a step can be read without scrolling, or without breaking its words. */
+function useStepSize({ text }: ResolvedStep): TypeSize {
+  const { width, height, largeText, wordWide } = useLayout();
+  const crowding = (text.length * AREA_PER_CHARACTER) / (width * height);
+  if (wordWide) return 'body';
+  if (largeText || crowding > 1.4) return 'subheading';
+  return crowding > 1 ? 'heading' : 'step';
+}
+
 export function StepCard({ step, steps, above, below }: StepCardProps) {
   const styles = useStyles();
-  const { width, height, gutter, largeText, short } = useLayout();
+  const { gutter, largeText, short } = useLayout();
   const scrollView = useRef<ScrollView>(null);
   const position = `Step ${step.order} of ${steps.length}`;
   const next = steps[step.order];
-  const crowding = (step.text.length * AREA_PER_CHARACTER) / (width * height);
-  const fitted = crowding > 1.4 ? 'subheading' : 'heading';
+  const size = useStepSize(step);
 
   useAnnouncement(`${position}. ${step.text}`);
   useLayoutEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [step.order]);
@@ -44,7 +53,7 @@ export function StepCard({ step, steps, above, below }: StepCardProps) {
       {above}
       <Stack role="status" gap="s" style={styles.step}>
         <Eyebrow heading label={position} />
-        <StepText step={step} size={largeText ? 'subheading' : crowding > 1 ? fitted : 'step'} />
+        <StepText step={step} size={size} />
         {step.preparations.length > 0 && <Text tone="quiet">{step.preparations.join('\n')}</Text>}
       </Stack>
       {below}

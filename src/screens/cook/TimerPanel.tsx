@@ -24,6 +24,8 @@ interface TimerPanelProps {
   timer: Timer;
 }
 
+const LARGE_DIGITS_FIT_FROM = 375;
+
 function Panel({
   timer,
   finished,
@@ -34,8 +36,8 @@ function Panel({
   children: ReactNode;
 }) {
   const styles = useStyles();
-  const { largeText, narrow } = useLayout();
-  const digits = largeText || narrow ? 'heading' : 'display';
+  const { largeText, width } = useLayout();
+  const digits = largeText || width < LARGE_DIGITS_FIT_FROM ? 'step' : 'display';
   return (
     <Row role="group" aria-label={`${timer.name} timer`} spread wrap gap="xxs" style={styles.panel}>
       <Stack role={finished ? 'alert' : undefined} style={styles.reading}>

@@ -26,7 +26,8 @@ export function LockedDay({ day }: { day: Day }) {
       <View style={[styles.preview, !short && styles.tall]}>
         <DishPicture
           recipe={mealOf(cookbook, day, 'dinner')}
-          version="blurred"
+          version="small"
+          blurRadius={10}
           style={StyleSheet.absoluteFill}
         />
         <View style={{ maxWidth: 420 * fontScale }}>

@@ -30,7 +30,7 @@ export function AboutScreen() {
       <TitledNote
         title="Fonts and icons"
         paragraphs={[
-          'DM Sans, © 2014 The DM Sans Project Authors, and Playfair Display, © 2017 The Playfair Display Project Authors, are used under the SIL Open Font License 1.1 (openfontlicense.org).',
+          'DM Sans, © 2014 The DM Sans Project Authors, and Playfair Display, © 2017 The Playfair Display Project Authors, are used under the SIL Open Font License 1.1.',
           'Icons are from Lucide, under the ISC License.',
         ]}
       />

@@ -18,7 +18,7 @@ import {
   sameRange,
   TRIPS,
 } from '../../domain/shopping/ranges';
-import { useChooseRange } from '../../hooks/useShoppingRange';
+import { useChooseRange } from '../../hooks/useChooseRange';
 
 const TRIP_NAMES = ['First trip', 'Second trip', 'Third trip', 'Last trip'];
 

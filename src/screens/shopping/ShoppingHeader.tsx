@@ -13,7 +13,7 @@ import { PREMIUM_TOOL } from '../../domain/access';
 import type { Need } from '../../domain/shopping/needs';
 import { type DayRange, rangeText, sameRange, tripOf } from '../../domain/shopping/ranges';
 import { useGate, useIsLocked } from '../../hooks/useAccess';
-import { useChooseRange, useIsRangeOpen } from '../../hooks/useShoppingRange';
+import { useChooseRange, useIsRangeOpen } from '../../hooks/useChooseRange';
 
 interface ShoppingHeaderProps {
   range: DayRange;

@@ -11,6 +11,7 @@ import { ListEntry } from './ListEntry';
 import { NeedSheet } from './NeedSheet';
 import { ShoppingHeader } from './ShoppingHeader';
 import { AllChecked, ListOptions, ShoppingProgress } from './ShoppingProgress';
+import { useListDays } from './useListDays';
 import { type ListItem, useListItems } from './useListItems';
 import { useTicks } from './useTicks';
 import { Column, Frame, useColumnPadding } from '../../components/Frame';
@@ -20,7 +21,6 @@ import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
 import { rangeText } from '../../domain/shopping/ranges';
 import { useNeeds } from '../../hooks/useNeeds';
-import { useShoppingRange } from '../../hooks/useShoppingRange';
 
 /** The width, at normal text size, at which the count and both options share a line. */
 const OPTIONS_FIT_FROM = 360;
@@ -28,7 +28,7 @@ const OPTIONS_FIT_FROM = 360;
 export function ShoppingScreen() {
   const { short, largeText, width, fontScale } = useLayout();
   const columnPadding = useColumnPadding();
-  const { range, home } = useShoppingRange();
+  const { range, home } = useListDays();
   const needs = useNeeds(range);
   const { lingering, onTick } = useTicks();
   const items = useListItems(needs, lingering);
