@@ -1,7 +1,5 @@
-import Fuse from 'fuse.js/basic';
-
 import type { Ingredient, Recipe } from './content';
-import { fold } from './words';
+import { createWordMatcher, NO_MATCH, wordsOf } from './wordMatching';
 
 export interface Searchable {
   recipe: Recipe;
@@ -17,56 +15,21 @@ export interface Found {
 }
 
 // A lower cost ranks higher. One word found only in an ingredient outweighs any number of prefixes.
-const WHOLE_WORD = 0;
-const PART_OF_WORD = 1;
 const IN_INGREDIENT = 100;
-const NO_MATCH = Infinity;
 
-const CONNECTIVES = ['and', 'with', 'on', 'of', 'the'];
-const SHORTEST_TYPO = 4;
+const FILLERS = ['a', 'and', 'in', 'of', 'on', 'recipe', 'recipes', 'the', 'with'];
 
-function wordsOf(text: string): string[] {
-  return fold(text)
-    .replace(/['’]/g, '')
-    .split(/[\s!-/:-@[-`{-~“”–—]+/)
-    .filter(Boolean);
-}
-
-function singular(word: string): string {
-  return word
-    .replace(/ies$/, 'y')
-    .replace(/oes$/, 'o')
-    .replace(/(...)s$/, '$1');
-}
-
-function namesOf({ name, plural = '', aliases }: Ingredient): string[] {
-  return wordsOf([name, plural, ...aliases].join(' '));
-}
-
-/** Gives, for one typed word, the cost of its best match among some known words. */
-function createMatcher(vocabulary: string[]) {
-  const singulars = vocabulary.map(singular);
-  // About one slip in four letters.
-  const fuse = new Fuse(vocabulary, { threshold: 0.26, includeScore: true });
-
-  function misspelled(typed: string): string[] {
-    if (typed.length < SHORTEST_TYPO) return [];
-    // Fuse matches inside longer words too, which would take "pork" for "porridge".
-    const close = fuse.search(typed).filter(({ item }) => item.length <= typed.length * 1.4);
-    return close.filter(({ score }) => score === close[0]?.score).map(({ item }) => item);
-  }
-
-  return (typed: string) => {
-    const costs = new Map<string, number>();
-    const stem = singular(typed);
-    vocabulary.forEach((word, index) => {
-      if (singulars[index] === stem) costs.set(word, WHOLE_WORD);
-      else if (word.startsWith(typed)) costs.set(word, PART_OF_WORD);
-    });
-    if (costs.size === 0) misspelled(typed).forEach((word) => costs.set(word, PART_OF_WORD));
-    return (words: readonly string[] = []) =>
-      words.reduce((best, word) => Math.min(best, costs.get(word) ?? NO_MATCH), NO_MATCH);
-  };
+/**
+ * The words that name an ingredient, and those of them that name it `alone`. A word from a title
+ * that only qualifies one of its other names does not: "salad" means a dish, not "salad onions".
+ */
+function namesOf({ name, plural = '', aliases }: Ingredient, titleWords: Set<string>) {
+  const own = wordsOf(`${name} ${plural}`);
+  const others = aliases.map(wordsOf);
+  const telling = others.flatMap((words) =>
+    words.filter((word) => word === words.at(-1) || !titleWords.has(word)),
+  );
+  return { all: [...own, ...others.flat()], alone: [...own, ...telling] };
 }
 
 /**
@@ -75,15 +38,21 @@ function createMatcher(vocabulary: string[]) {
  */
 export function createSearch(entries: readonly Searchable[], pantry: readonly Ingredient[]) {
   const titles = entries.map(({ recipe }) => wordsOf(recipe.title));
-  const names = new Map(pantry.map((ingredient) => [ingredient, namesOf(ingredient)]));
-  const matcherFor = createMatcher([...new Set([...titles, ...names.values()].flat())]);
+  const titleWords = new Set(titles.flat());
+  const names = new Map(pantry.map((ingredient) => [ingredient, namesOf(ingredient, titleWords)]));
+  const foodWords = [...names.values()].flatMap(({ all }) => all);
+  const { respaced, matcherFor } = createWordMatcher([...new Set([...titleWords, ...foodWords])]);
 
   return (query: string): Found[] => {
-    const typed = wordsOf(query);
-    const telling = typed.filter((word) => !CONNECTIVES.includes(word));
+    const typed = respaced(wordsOf(query));
+    const telling = typed.filter((word) => !FILLERS.includes(word));
     const matchers = (telling.length > 0 ? telling : typed).map(matcherFor);
-    const wordsMatched = (ingredient: Ingredient) =>
-      matchers.filter((costIn) => costIn(names.get(ingredient)) < NO_MATCH).length;
+    const foods = new Map(
+      [...names].map(([ingredient, { all, alone }]) => {
+        const matched = matchers.filter((costIn) => costIn(all) < NO_MATCH).length;
+        return [ingredient, { matched, words: matched > 1 ? all : alone }];
+      }),
+    );
 
     const scored = entries.map((entry, index) => {
       const through = new Set<Ingredient>();
@@ -91,11 +60,12 @@ export function createSearch(entries: readonly Searchable[], pantry: readonly In
         const inTitle = costIn(titles[index]);
         if (inTitle < NO_MATCH || entry.locked) return inTitle;
         const [best] = entry.ingredients
-          .map((ingredient) => ({ ingredient, cost: costIn(names.get(ingredient)) }))
+          .map((ingredient) => {
+            const { matched = 0, words } = foods.get(ingredient) ?? {};
+            return { ingredient, matched, cost: costIn(words) };
+          })
           .filter(({ cost }) => cost < NO_MATCH)
-          .sort(
-            (a, b) => wordsMatched(b.ingredient) - wordsMatched(a.ingredient) || a.cost - b.cost,
-          );
+          .sort((a, b) => b.matched - a.matched || a.cost - b.cost);
         if (!best) return NO_MATCH;
         through.add(best.ingredient);
         return IN_INGREDIENT + best.cost;
