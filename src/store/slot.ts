@@ -64,7 +64,10 @@ export function createSlot<T>(
     const before = get();
     heldBack?.push(change);
     set(change(before));
-    if (!heldBack && get() !== before) saver.request();
+    if (get() === before) return;
+    // Reading again either frees the change to be saved, or says again that it cannot be.
+    if (heldBack) void load();
+    else saver.request();
   }
 
   return {

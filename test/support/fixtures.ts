@@ -4,6 +4,10 @@ import { MEAL_TYPES } from '../../src/domain/contentSchema';
 /** Every property test runs on the same inputs, and quickly. */
 export const SEEDED = { seed: 14, numRuns: 200 };
 
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+
 export function food(id, fields = {}) {
   return {
     id,
@@ -70,4 +74,17 @@ export function filesOf(foods, recipes) {
 
 export function cookbookOf(foods, recipes) {
   return loadCookbook(filesOf(foods, recipes));
+}
+
+export function choice(recipeId, ingredientId, replacementId) {
+  return { recipeId, ingredientId, replacementId };
+}
+
+export function reminder(id, fields = {}) {
+  const defaults = { time: '18:00', weekdays: [1], target: 'meal', enabled: true };
+  return { id, label: id, osNotificationIds: [], ...defaults, ...fields };
+}
+
+export function check(ingredientId, fields = {}) {
+  return { day: 1, ingredientId, checked: true, qty: 500, unit: 'g', ...fields };
 }
