@@ -1,24 +1,28 @@
+import { chunk } from '../cuts/chunk';
 import type { Dish } from '../dish';
-import { avocadoSlice, smashedAvocado } from '../foods/avocado';
+import { smashedAvocado } from '../foods/avocado';
 import { breadcrumb, breadSlice, toast } from '../foods/bread';
 import { chiliFlake } from '../foods/chili';
 import { lemonWedge } from '../foods/lemon';
-import { mint } from '../foods/mint';
+import { choppedMint, mint } from '../foods/mint';
 import { pumpkinSeed } from '../foods/pumpkin-seed';
 import { whiteBean } from '../foods/white-bean';
 import { mound } from '../layers/masses';
-import { fan, mixture, place, resized, scatter } from '../layers/pieces';
-import { line } from '../layout/paths';
+import { mixture, place, resized, scatter } from '../layers/pieces';
+import { coat } from '../layers/sauces';
 import { disc, inset, ragged, without } from '../layout/regions';
 import { linen } from '../props/linen';
-import { frame } from '../renderer/math';
+import type { Point } from '../renderer/math';
 import { plate } from '../vessels/plate';
 
-const upper = breadSlice([470, 332], [318, 158], -17);
-const lower = breadSlice([535, 668], [312, 156], -14);
+const upper = breadSlice([470, 345], [318, 158], -17);
+const lower = breadSlice([535, 672], [312, 156], -14);
 const slices = [upper, lower];
-const onUpper = frame(upper.center, -17);
-const pressedIn = { evenness: 8, sink: 11, settle: 10 };
+const lemon: Point = [862, 452];
+const avocadoLump = chunk(
+  { colors: [0xe2de84, 0xb0c050], skin: 0x5c8828, gloss: 0.4 },
+  [54, 44, 32],
+);
 
 export default {
   ground: 'terracotta',
@@ -27,17 +31,20 @@ export default {
   food: {
     toast: slices.flatMap((slice) => [
       toast(slice),
-      mound(smashedAvocado, ragged(inset(slice, 38), 20, 62), { lumps: 0 }),
+      mound(smashedAvocado, ragged(inset(slice, 32), 18, 62), { lumps: 0, dome: 16 }),
     ]),
-    toppings: [
-      fan(avocadoSlice, line(onUpper(-190, 16), onUpper(45, 16)), 6, {
-        turn: 102,
-        tilt: 0.32,
-        lift: 20,
+    lumps: slices.flatMap((slice) => [
+      scatter(avocadoLump, inset(slice, 70), 17, {
+        evenness: 8,
+        sink: 13,
+        tumble: 0.6,
+        contact: 0.5,
       }),
-      scatter(whiteBean, disc(onUpper(160, 20), 80), 13, pressedIn),
-      scatter(whiteBean, inset(lower, 66), 30, pressedIn),
-      place(resized(lemonWedge, 0.92), [[862, 452]], {
+      coat(smashedAvocado, inset(slice, 48), { level: 0.8, film: 0.1 }),
+      scatter(whiteBean, inset(slice, 62), 15, { evenness: 10, sink: 11, settle: 10 }),
+    ]),
+    lemon: [
+      place(resized(lemonWedge, 0.92), [lemon], {
         turn: -100,
         tumble: 0.05,
         lean: [-0.35, 0],
@@ -46,14 +53,15 @@ export default {
       }),
     ],
     garnish: [
-      scatter(pumpkinSeed, inset(upper, 60), 12, { evenness: 3, settle: 4 }),
-      scatter(pumpkinSeed, inset(lower, 56), 22, { evenness: 3, settle: 4 }),
-      place(mint, [onUpper(92, 52), onUpper(112, -14)]),
-      scatter(mint, inset(lower, 92), 3, { evenness: 6 }),
-      ...slices.map((slice) => scatter(chiliFlake, inset(slice, 50), 56)),
+      ...slices.flatMap((slice) => [
+        scatter(choppedMint, inset(slice, 50), 26),
+        scatter(pumpkinSeed, inset(slice, 56), 18, { evenness: 3, settle: 4 }),
+        scatter(mint, inset(slice, 96), 3, { evenness: 10, sink: -5 }),
+        scatter(chiliFlake, inset(slice, 50), 64),
+      ]),
       scatter(
         mixture([breadcrumb, 5], [pumpkinSeed, 1]),
-        without(disc([508, 508], 390), inset(upper, -22), inset(lower, -22)),
+        without(disc([508, 508], 390), inset(upper, -22), inset(lower, -22), disc(lemon, 110)),
         34,
       ),
     ],

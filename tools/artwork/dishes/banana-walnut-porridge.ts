@@ -1,15 +1,16 @@
 import type { Dish } from '../dish';
 import { bananaSlice } from '../foods/banana';
 import { cinnamon } from '../foods/cinnamon';
+import { mapleSyrup } from '../foods/maple-syrup';
+import { mapleWalnut, mapleWalnutPiece } from '../foods/maple-walnut';
 import { milk } from '../foods/milk';
 import { oat, porridge } from '../foods/oat';
-import { choppedWalnut, walnut } from '../foods/walnut';
 import { pool } from '../layers/masses';
-import { fan, heap, place, resized, scatter } from '../layers/pieces';
+import { fan, heap, resized, scatter } from '../layers/pieces';
+import { puddle, spilled } from '../layers/puddle';
 import { coat, tideLine } from '../layers/sauces';
-import { bleed } from '../layers/stains';
 import { arc } from '../layout/paths';
-import { disc, inset, oval, without } from '../layout/regions';
+import { disc, inset, oval } from '../layout/regions';
 import { spoon } from '../props/cutlery';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
@@ -18,7 +19,7 @@ import { bowl } from '../vessels/bowl';
 
 const center: Point = [496, 500];
 const vessel = bowl(center, 410, 'cobalt');
-const nuts = oval([640, 560], [215, 120], -65);
+const nuts = oval([635, 565], [235, 125], -60);
 
 export default {
   ground: 'sky',
@@ -39,28 +40,19 @@ export default {
       cinnamon([520, 540], 120),
     ],
     walnuts: [
-      bleed(0xf0c488, [640, 560], 190),
-      place(
-        walnut,
-        [
-          [700, 385],
-          [610, 500],
-          [735, 545],
-          [645, 655],
-          [520, 715],
-        ],
-        { sink: 8, tumble: 0.25, follow: 0.4, contact: 0.85 },
-      ),
-      scatter(choppedWalnut, without(inset(nuts, -40), inset(nuts, 30)), 40, {
-        sink: 4,
-        tumble: 0.7,
-        settle: 6,
+      puddle(mapleSyrup, spilled(inset(nuts, 18), 16)),
+      scatter(mapleWalnutPiece, inset(nuts, -12), 22, { evenness: 6, sink: 3, tumble: 0.4 }),
+      scatter(mapleWalnut, inset(nuts, 22), 9, {
+        evenness: 30,
+        sink: 6,
+        tumble: 0.25,
+        follow: 0.3,
       }),
     ],
   },
   props: [
     sideDish([935, 105], 125, 'cream', (middle) => [
-      heap(resized(choppedWalnut, 1.5), inset(middle, 10), [60, 20], { settle: 6 }),
+      heap(resized(mapleWalnut, 0.85), inset(middle, 18), [5, 1], { settle: 6 }),
     ]),
     spoon([950, 700], 116),
   ],

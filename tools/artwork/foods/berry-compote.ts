@@ -8,9 +8,9 @@ import { blueberry } from './blueberry';
 
 /** Mixed berries, simmered until dark and glossy. */
 export const stewedBerry = mixture(
-  [resized(tinted(blueberry, 0xe0a8d8), 0.85), 5],
-  [drupelets(0x6c0a20, 0xc8203e, 62, 0.9), 3],
-  [drupelets(0x1c0814, 0x46142e, 64, 0.9), 1.5],
+  [resized(tinted(blueberry, 0xecb0d0), 0.85), 5],
+  [drupelets(0x640820, 0xb81a3a, 58, 0.9), 3],
+  [drupelets(0x1c0814, 0x46142e, 60, 0.8), 1.5],
 );
 
 /** Crimson where it runs thin, and nearly black where it lies deep. */

@@ -6,7 +6,7 @@ import { ellipsoid } from '../renderer/shapes';
 import { material, mix } from '../renderer/surface';
 
 /** Beaten egg set in soft ripples, gold where they touched the pan. */
-export const setEgg: Paint = (x, y, surface, depth) => {
+export const omelet: Paint = (x, y, surface, depth) => {
   const ripple = noise2(x + 22 * noise2(x, y, 70, 3), y + 22 * noise2(x, y, 70, 5), 105);
   const crease = bell(ripple, 0.14) * smoothstep(-0.3, 0.5, noise2(x, y, 120, 8));
   const heat =

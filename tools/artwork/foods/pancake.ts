@@ -12,9 +12,9 @@ function bakeInBerries(x: number, y: number, surface: Surface, cover: number) {
   const t = distance / (0.17 + 0.08 * id) + 2 * (1 - cover);
   const skin = smoothstep(1, 0.85, t);
   // An even halo would make each berry an eye.
-  mix(surface, 0x6a3860, 0.85 * smoothstep(1.4, 0.9, t + 0.35 * noise2(x, y, 34)));
-  mix(surface, 0x2c2850, skin);
-  mix(surface, 0x56608e, 0.6 * skin * smoothstep(-0.5, 0.7, fractal2(x, y, 22)));
+  mix(surface, 0x74344e, 0.85 * smoothstep(1.4, 0.9, t + 0.35 * noise2(x, y, 34)));
+  mix(surface, 0x2e2042, skin);
+  mix(surface, 0x505480, 0.6 * skin * smoothstep(-0.5, 0.7, fractal2(x, y, 22)));
   surface.height += 4 * smoothstep(1.05, 0.3, t) - 2.5 * smoothstep(1.4, 0.9, t);
 }
 
@@ -33,9 +33,9 @@ function griddled(at: Point): Paint {
         0.3 * fractal2(x, y, 110) +
         0.13 * fractal2(x, y, 17) -
         0.15 * pore);
-    material(surface, 0xf0d49a, 0.22, 0.42, 0.6);
-    mix(surface, 0xe0a64e, smoothstep(0, 0.5, heat));
-    mix(surface, 0xa45e22, smoothstep(0.42, 1.05, heat));
+    material(surface, 0xf6dca0, 0.22, 0.42, 0.6);
+    mix(surface, 0xe6aa48, smoothstep(0, 0.5, heat));
+    mix(surface, 0xac601e, smoothstep(0.42, 1.05, heat));
     surface.height += 8 * smoothstep(0, 140, depth) - pore * (1.6 - 1.2 * face);
     surface.bump = 0.25 * fractal2(x, y, 9);
     bakeInBerries(x, y, surface, smoothstep(14, 34, depth));

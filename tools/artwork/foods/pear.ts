@@ -20,18 +20,19 @@ export const goldenPearWedge: Solid = (random) => {
     half: [a + 4, 58, 21],
     shape: (x, y, z) =>
       0.85 * smoothMax(smoothMax(back(x, y), core(x, y), 8), abs(z) - 12 - y * 0.13, 7),
-    grain: (x, y, z) => 0.1 * noise3(x, y, z, 5, seed) + 0.6 * noise3(x * 0.5, y, z, 22, seed),
+    grain: (x, y, z) => 0.1 * noise3(x, y, z, 5, seed) + 1.3 * noise3(x * 0.5, y, z, 30, seed),
     paint(x, y, z, surface) {
       const heat =
         sear *
         (0.3 +
           0.42 * bell(max(back(x, y), core(x, y)) + 5, 10) +
-          0.5 * fractal3(x * 0.5, y, z, 46, seed) +
+          0.4 * fractal3(x * 0.7, y, z, 80, seed) +
+          0.3 * bell(hypot((x + a * 0.3) * 0.5, y - 14), 30) +
           0.06 * noise2(x, y, 4));
-      material(surface, 0xf8e4a0, 0.9, 0.12, 0.85);
-      mix(surface, 0xeab040, smoothstep(0.1, 0.55, heat));
+      material(surface, 0xfce49c, 0.9, 0.12, 0.85);
+      mix(surface, 0xf0b038, smoothstep(0.1, 0.55, heat));
       mix(surface, 0xa85414, smoothstep(0.45, 1.05, heat));
-      mix(surface, 0xa89c34, 0.9 * smoothstep(-7, -4, back(x, y)));
+      mix(surface, 0x9c8424, 0.9 * smoothstep(-7, -4, back(x, y)));
     },
   };
 };

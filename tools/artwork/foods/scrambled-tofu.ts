@@ -9,7 +9,7 @@ export const tofuCurd: Solid = (random) => {
   const r = lerp(13, 36, random() ** 1.5);
   const seed = random(0, 99);
   const paint = fleshPainter(
-    { colors: [0xf4bc2c, 0xfce488], gloss: 0.4, glow: 0.9, roast: 0.3 },
+    { colors: [0xf8c028, 0xfce074], gloss: 0.4, glow: 0.9, roast: 0.2 },
     random,
   );
   return {

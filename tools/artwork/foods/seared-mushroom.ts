@@ -8,9 +8,9 @@ import { mushroomSlice } from './mushroom';
 
 /** Seared chestnut brown and glazed with vinegar. */
 const BROWNED: Flesh = {
-  colors: [0xe0b474, 0xc08c4c],
+  colors: [0xe8bc74, 0xc88c44],
   skin: 0x6e3a18,
-  roast: 0.6,
+  roast: 0.7,
   gloss: 0.85,
   glow: 0.4,
 };
@@ -29,7 +29,7 @@ const quarter: Solid = (random) => {
   return {
     half: [r + 3, r * 0.8 + 3, r / 2 + 3],
     shape: (x, y, z) => 0.8 * smoothMax(smoothMin(cap(x, y, z), stem(x, y, z), 4), cut(x, z), 6),
-    grain: (x, y, z) => 0.4 * noise3(x, y * 0.4, z, 11, seed),
+    grain: (x, y, z) => 0.8 * noise3(x, y * 0.5, z, 15, seed),
     paint(x, y, z, surface) {
       const gills = hypot((abs(x) - r * 0.46) * 0.7, y - r * 0.14);
       paint(
@@ -46,4 +46,4 @@ const quarter: Solid = (random) => {
 };
 
 /** Quarters, and the flat pieces that tore away from them. */
-export const searedMushroom = mixture([quarter, 3], [tinted(mushroomSlice, 0xf8dcb0), 2]);
+export const searedMushroom = mixture([quarter, 3], [tinted(mushroomSlice, 0xffecc8), 2]);

@@ -21,15 +21,15 @@ export function jar(at: Point, radius: number): Vessel {
         const onLip = 11 - abs(r - mouth - 11);
         const glint = smoothstep(0, 0.8, noise3(x, y, r * 46, 300));
         scene.read(pixel, surface);
-        stain(surface, 0xa8ccc4, 0.4 + 0.6 * bell(edge - 3, 4) + 0.6 * bell(onLip + 2, 3));
+        stain(surface, 0xa0dcc8, 0.4 + 0.6 * bell(edge - 3, 4) + 0.6 * bell(onLip + 2, 3));
         mix(surface, 0xf0e6cc, 0.6 * smoothstep(9, 13, edge) * smoothstep(0, -4, onLip));
-        mix(surface, 0xe4f6f0, 0.1 + 0.45 * glint + 0.28 * smoothstep(0, 3, onLip));
+        mix(surface, 0xdcf8f0, 0.1 + 0.45 * glint + 0.28 * smoothstep(0, 3, onLip));
         surface.height =
           r < mouth ? FLOOR : 100 + 18 * shoulder(edge, 22) + 12 * shoulder(onLip, 11);
         surface.gloss = 1;
         surface.rough = 0.06;
         surface.glow = 0.15;
-        surface.metal = 0.25;
+        surface.metal = 0.08;
         return true;
       }),
   };
