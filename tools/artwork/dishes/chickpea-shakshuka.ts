@@ -1,15 +1,15 @@
 import type { Dish } from '../dish';
 import { pepperStrip } from '../foods/bell-pepper';
-import { breadSlice, toast } from '../foods/bread';
 import { chickpea } from '../foods/chickpea';
 import { chiliFlake } from '../foods/chili';
 import { choppedCilantro, cilantro } from '../foods/cilantro';
-import { eggInSauce } from '../foods/egg';
 import { fetaCrumb } from '../foods/feta';
+import { firmPoachedEgg } from '../foods/firm-poached-egg';
 import { paprika } from '../foods/paprika';
+import { toastStrips } from '../foods/toast-strips';
 import { cookedTomato, reducedTomatoSauce } from '../foods/tomato';
 import { pool } from '../layers/masses';
-import { place, resized, scatter, tinted } from '../layers/pieces';
+import { resized, scatter, tinted } from '../layers/pieces';
 import { coat, tideLine } from '../layers/sauces';
 import { disc, without } from '../layout/regions';
 import { linen } from '../props/linen';
@@ -56,7 +56,7 @@ export default {
       tideLine(0x5c1c08, vessel.inside),
     ],
     eggs: [
-      place(eggInSauce, eggs),
+      ...eggs.map(firmPoachedEgg),
       ...eggs.map((at, index) => paprika(polar(at, 50, index * 130), 52)),
     ],
     garnish: [
@@ -67,5 +67,5 @@ export default {
       scatter(chiliFlake, disc(center, 280), 24),
     ],
   },
-  props: [toast(breadSlice([95, 915], [175, 88], 41))],
+  props: [toastStrips([100, 910], [175, 88], 41)],
 } satisfies Dish;

@@ -19,8 +19,8 @@ import { material, mix } from '../renderer/surface';
 /** A roasted floret on its side. A halved one shows its branches on a flat, seared face. */
 function floret(random: Random, halved: boolean): Piece {
   const seed = random(0, 99);
-  const sear = random(0.75, 1.15);
-  const trim = random(44, 58);
+  const sear = random(0.95, 1.25);
+  const trim = random(42, 52);
   const crotch: Vector = [-34, 0, 0];
   const foot: Vector = [-64, random(-8, 8), 0];
   const cluster = (spread: number, reach: number, z: number) => ({
@@ -43,11 +43,11 @@ function floret(random: Random, halved: boolean): Piece {
   const stalk = (x: number, y: number, z: number) => {
     let nearest = capsule(x, y, z, foot, crotch, 14);
     for (const { center } of rim)
-      nearest = smoothMin(nearest, capsule(x, y, z, crotch, center, 6.5), 4);
+      nearest = smoothMin(nearest, capsule(x, y, z, crotch, center, 5), 3);
     return smoothMax(nearest, -x - trim + y * 0.3, 2);
   };
   const curd = (x: number, y: number, z: number) =>
-    min(0.8, cells(x - z * 0.4 + seed * 9, y, 12).distance) ** 2;
+    min(0.8, cells(x - z * 0.4 + seed * 9, y, 10).distance) ** 2;
   return {
     half: [72, 78, 50],
     shape(x, y, z) {
@@ -60,9 +60,10 @@ function floret(random: Random, halved: boolean): Piece {
     paint(x, y, z, surface) {
       const head = crown(x, y, z);
       const exposure = halved
-        ? 0.2 + 0.45 * bell(head, 9)
-        : smoothstep(7, 2, head) * (0.5 - 0.5 * curd(x, y, z));
-      const heat = sear * (exposure + 0.6 * fractal3(x, y, z, 52, seed));
+        ? 0.26 + 0.4 * bell(head, 8)
+        : 0.2 + smoothstep(7, 2, head) * (0.3 - 0.6 * curd(x, y, z));
+      const heat =
+        sear * (exposure + 0.7 * fractal3(x, y, z, 52, seed) + 0.08 * noise3(x, y, z, 3, seed));
       material(surface, 0xf9edc8, 0.35, 0.3, 0.75);
       mix(surface, 0xeabc5c, smoothstep(0.1, 0.5, heat));
       mix(surface, 0xb46a22, smoothstep(0.42, 0.8, heat));
@@ -72,6 +73,6 @@ function floret(random: Random, halved: boolean): Piece {
 }
 
 export const roastedCauliflower: Solid = (random) => {
-  const halved = random() < 0.4;
-  return resized(() => floret(random, halved), random(0.85, 1.2))(random);
+  const halved = random() < 0.5;
+  return resized(() => floret(random, halved), random(1.1, 1.35))(random);
 };

@@ -12,21 +12,21 @@ export const friedEggplant: Solid = (random) => {
   const c = random(22, 26);
   const roll = random(0.55, 0.95);
   const seed = random(0, 99);
-  const paint = fleshPainter({ colors: [0xeed494, 0xdab060], roast: 0.5, gloss: 0.7 }, random);
+  const paint = fleshPainter({ colors: [0xe8bc68, 0xd49c48], roast: 0.66, gloss: 0.7 }, random);
   const across = (y: number, z: number) => y * cos(roll) - z * sin(roll);
   const outward = (x: number, y: number, z: number) =>
     y * sin(roll) + z * cos(roll) + (x * x) / 260;
   return {
-    half: [a + 4, 44, 44],
+    half: [a + 5, 44, 44],
     shape: (x, y, z) =>
-      0.8 * (box(x, across(y, z), outward(x, y, z), a, b, c, 7) + 1.8 * noise3(x, y, z, 36, seed)),
-    grain: (x, y, z) => 0.25 * noise3(x * 0.3, y, z, 7, seed),
+      0.8 * (box(x, across(y, z), outward(x, y, z), a, b, c, 10) + 2.8 * noise3(x, y, z, 36, seed)),
+    grain: (x, y, z) => 0.45 * noise3(x * 0.3, y, z, 7, seed),
     paint(x, y, z, surface) {
       const onSkin = smoothstep(c - 7, c - 4.5, outward(x, y, z));
       paint(x, y, z, surface, 0, bell(a - abs(x), 9));
-      mix(surface, 0x8c5a24, smoothstep(0.6, 0.8, noise3(x, y, z, 7, seed)));
-      mix(surface, 0x32142e, onSkin);
-      mix(surface, 0x682c5c, onSkin * (0.4 + 0.5 * noise3(x * 0.4, y, z, 26, seed)));
+      mix(surface, 0x8c5a24, 0.6 * smoothstep(0.6, 0.8, noise3(x, y, z, 7, seed)));
+      mix(surface, 0x2a1220, onSkin);
+      mix(surface, 0x54243e, onSkin * (0.4 + 0.5 * noise3(x * 0.4, y, z, 26, seed)));
     },
   };
 };

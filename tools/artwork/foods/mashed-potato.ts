@@ -5,7 +5,7 @@ import { material, mix } from '../renderer/surface';
 
 /** Mash raked with a fork in wavy strokes toward `turn`, then broiled until the ridges brown. */
 export function rakedMash(turn: number): Paint {
-  const strokeWidth = 92;
+  const strokeWidth = 108;
   const tines = 4;
   return (x, y, surface, depth) => {
     const along = x * cos(radians(turn)) + y * sin(radians(turn));
@@ -23,12 +23,12 @@ export function rakedMash(turn: number): Paint {
     const ridge =
       pressed * cos((offset + 0.14 * noise2(along, stroke * 300, 170, 4)) * tines * TAU);
     const fluff = fractal2(x, y, 26, 3);
-    surface.height += 3.8 * ridge + (3.2 - 2 * pressed) * fluff;
+    surface.height += 5 * ridge + (3.2 - 2 * pressed) * fluff;
     surface.bump = 0.22 * noise2(x, y, 6);
     const heat =
-      smoothstep(2, 24, depth) *
-      (0.36 + 0.26 * ridge + 0.42 * fractal2(x, y, 150, 6) + 0.18 * fluff);
-    material(surface, 0xfaeab8, 0.3, 0.3, 0.85);
+      smoothstep(-14, 30, depth) *
+      (0.5 + 0.22 * ridge + 0.45 * fractal2(x, y, 190, 6) + 0.18 * fluff);
+    material(surface, 0xf8e4ac, 0.3, 0.3, 0.85);
     mix(surface, 0xf4c45c, smoothstep(0.1, 0.55, heat));
     mix(surface, 0xcc7e26, smoothstep(0.48, 0.82, heat));
     mix(surface, 0x80401a, smoothstep(0.76, 1.1, heat));

@@ -1,3 +1,3 @@
-import { chunk } from '../cuts/chunk';
+import { crumble } from '../cuts/crumble';
 
-export const raisin = chunk({ colors: [0x3c1c1c, 0x64301e], gloss: 0.6, glow: 0.35 }, [28, 18, 14]);
+export const raisin = crumble({ colors: [0x4c2420, 0x7c4020], gloss: 0.5, glow: 0.35 }, 19, 26);
