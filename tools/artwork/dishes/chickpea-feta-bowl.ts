@@ -1,25 +1,25 @@
 import type { Dish } from '../dish';
 import { bulgur } from '../foods/bulgur';
 import { chickpea } from '../foods/chickpea';
-import { cucumberHalfMoon } from '../foods/cucumber';
+import { cucumberChunk } from '../foods/cucumber-chunk';
 import { feta, fetaCrumb } from '../foods/feta';
 import { lemonWedge } from '../foods/lemon';
 import { choppedMint, mint } from '../foods/mint';
 import { oliveOil } from '../foods/olive-oil';
 import { cherryTomatoHalf } from '../foods/tomato';
 import { pool } from '../layers/masses';
-import { heap, place, scatter, slump } from '../layers/pieces';
+import { heap, place, resized, scatter, slump } from '../layers/pieces';
 import { sauce } from '../layers/sauces';
 import { disc, inset, oval, within } from '../layout/regions';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
-import { polar, type Point } from '../renderer/math';
+import type { Point } from '../renderer/math';
 import { bowl } from '../vessels/bowl';
 
 const center: Point = [512, 508];
 const vessel = bowl(center, 425, 'cream');
-const section = (degrees: number, distance: number, radius: number, margin: number) =>
-  within(disc(polar(center, distance, degrees), radius), inset(vessel.inside, margin));
+const salad = within(oval([625, 370], [330, 185], 38), inset(vessel.inside, 40));
+const chickpeas = within(oval([370, 625], [240, 165], 42), inset(vessel.inside, 54));
 
 export default {
   ground: 'lilac',
@@ -36,35 +36,25 @@ export default {
       scatter(choppedMint, disc(center, 350), 110),
     ],
     toppings: [
-      heap(chickpea, section(152, 215, 170, 54), [50, 18], { tumble: 1.5, settle: 28 }),
-      heap(cucumberHalfMoon, section(248, 215, 150, 96), [14, 8], { sink: 2, settle: 28 }),
-      heap(cherryTomatoHalf, section(338, 225, 150, 80), [10], {
+      heap(cucumberChunk, inset(salad, 26), [40, 12], { tumble: 0.5, sink: 8, settle: 12 }),
+      scatter(cherryTomatoHalf, inset(salad, 44), 10, {
         evenness: 30,
-        tumble: 0.45,
+        tumble: 0.35,
         follow: 0.2,
-        sink: 22,
-        settle: 8,
+        sink: 20,
       }),
       place(
         cherryTomatoHalf,
         [
-          [700, 385],
-          [690, 590],
+          [520, 290],
+          [735, 470],
         ],
-        { lean: [2.6, 0], sink: 14, settle: 3, follow: 0 },
+        { lean: [2.6, 0], sink: 24, settle: 3, follow: 0 },
       ),
-      place(
-        cherryTomatoHalf,
-        [
-          [790, 385],
-          [745, 480],
-        ],
-        { sink: 14, settle: 3, follow: 0 },
-      ),
-      heap(feta, disc([560, 678], 108), [8, 3], { tumble: 0.45, sink: 6, settle: 20 }),
-      place(lemonWedge, [[745, 712]], {
-        turn: -49,
-        sink: 14,
+      heap(chickpea, chickpeas, [68, 24], { tumble: 1.5, settle: 28 }),
+      place(lemonWedge, [[690, 755]], {
+        turn: -38,
+        sink: 10,
         tumble: 0.1,
         lean: [-0.25, -0.25],
         follow: 0,
@@ -72,15 +62,15 @@ export default {
       slump(vessel.inside, 115, 0.4),
     ],
     garnish: [
-      scatter(chickpea, oval([540, 835], [120, 20]), 3, {
-        tumble: 1.5,
-        settle: 6,
-        sink: 6,
-        evenness: 3,
+      // The cumin seeds are left out: they would be taken for insects.
+      scatter(resized(feta, 0.85), oval([490, 535], [215, 60], 38), 9, {
+        evenness: 12,
+        tumble: 0.5,
+        sink: 10,
       }),
-      scatter(fetaCrumb, disc([530, 620], 230), 22, { tumble: 1, settle: 4 }),
-      scatter(mint, disc([515, 495], 56), 5, { evenness: 8 }),
-      scatter(choppedMint, disc(center, 310), 40, { tumble: 0.5 }),
+      scatter(fetaCrumb, oval([480, 550], [270, 150], 38), 40, { tumble: 1, settle: 4 }),
+      scatter(mint, inset(salad, 70), 3, { evenness: 10 }),
+      scatter(choppedMint, disc(center, 310), 70, { tumble: 0.5 }),
     ],
   },
   props: [

@@ -16,7 +16,7 @@ export function sweetPotatoHalf(at: Point, [halfLength, halfWidth]: Point, turn:
       2 * noise2(x, y, 36, turn) -
       ellipsoid(
         x,
-        y * (1 + 0.3 * (x / halfLength) ** 2 + (0.1 * x) / halfLength),
+        y * (1 + 0.2 * (x / halfLength) ** 2 + (0.16 * x) / halfLength),
         0.1,
         halfLength,
         halfWidth,
@@ -27,12 +27,12 @@ export function sweetPotatoHalf(at: Point, [halfLength, halfWidth]: Point, turn:
 
 /** Forked orange flesh inside a wrinkled jacket. */
 const fleshInJacket: Paint = (x, y, surface, depth) => {
-  const fromSkin = depth - 24 + 4 * fractal2(x, y, 40);
+  const fromSkin = depth - 19 + 7 * fractal2(x, y, 40);
   if (fromSkin < 0) {
     const wrinkle = abs(noise3(x, y, depth * 4, 40));
-    material(surface, 0x96482e, 0.45, 0.3, 0.25);
-    mix(surface, 0x54221a, 0.6 * smoothstep(0.3, 0, wrinkle) + 0.4 * fractal2(x, y, 60));
-    surface.height += 3 * wrinkle;
+    material(surface, 0x8c5034, 0.15, 0.55, 0.25);
+    mix(surface, 0x48241a, 0.6 * smoothstep(0.3, 0, wrinkle) + 0.4 * fractal2(x, y, 60));
+    surface.height += 1.6 * wrinkle;
     return;
   }
   const fluff = fractal2(x, y, 46);

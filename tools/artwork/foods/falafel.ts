@@ -27,14 +27,18 @@ function patty(broken: boolean): Solid {
           0.35 * fractal3(x, y, z, 40, seed) -
           0.16 * noise3(x, y, z, 11, seed);
         material(surface, 0x8ca43c, 0.3, 0.35, 0.4);
-        mix(surface, 0xcc9c40, baked);
-        mix(surface, 0x94541a, baked * smoothstep(0.25, 0.95, broken ? heat + 0.35 : heat));
+        mix(surface, 0xd8a440, baked);
+        mix(surface, 0x94501a, baked * smoothstep(0.25, 0.95, broken ? heat + 0.35 : heat));
         mix(
           surface,
           0xecd488,
-          (0.9 - 0.5 * baked) * smoothstep(0.35, 0.65, noise3(x, y, z, 7, seed + 1)),
+          (0.9 - 0.68 * baked) * smoothstep(0.35, 0.65, noise3(x, y, z, 7, seed + 1)),
         );
-        mix(surface, 0x3c601c, 0.85 * smoothstep(0.42, 0.6, noise3(x, y, z, 9, seed + 2)));
+        mix(
+          surface,
+          0x3c601c,
+          0.85 * smoothstep(0.42 + 0.1 * baked, 0.65, noise3(x, y, z, 9, seed + 2)),
+        );
       },
     };
   };

@@ -8,10 +8,10 @@ import { sheet } from '../renderer/sheets';
 import { material, mix, type Surface } from '../renderer/surface';
 import { FLOOR } from '../vessels/floor';
 
-export const setEgg = sauce(0xfadc70, 0xf4c040, { edge: 0xd08c2c, gloss: 0.35, texture: 0.5 });
+export const frittataEgg = sauce(0xfadc70, 0xf4c040, { edge: 0xd08c2c, gloss: 0.35, texture: 0.5 });
 
 export const potatoSlice = coin(
-  { colors: [0xfaeab0, 0xf2d484], skin: 0xa06c30, roast: 0.52, gloss: 0.45 },
+  { colors: [0xfce494, 0xf6d070], skin: 0xd09c48, roast: 0.55, gloss: 0.45 },
   116,
   12,
   1.2,
@@ -20,8 +20,8 @@ export const potatoSlice = coin(
 /** Egg cut through, in strata of potato and spinach that run along the cut. */
 function cutFace(x: number, y: number, surface: Surface, down: number) {
   material(surface, 0xfae490, 0.25, 0.4, 0.8);
-  mix(surface, 0xfcf2c8, smoothstep(0, 0.2, noise3(x, y, down * 230, 90)));
-  mix(surface, 0x34501a, smoothstep(0.45, 0.6, noise3(x, y, down * 170, 48, 3)));
+  mix(surface, 0xfcf2c8, smoothstep(0, 0.2, noise3(x, y, down * 120, 90)));
+  mix(surface, 0x34501a, smoothstep(0.45, 0.6, noise3(x, y, down * 60, 44, 3)));
 }
 
 /** Takes `gap` out of a frittata down to the pan, and leaves a face `slant` wide on what remains. */

@@ -1,12 +1,14 @@
 import type { Layer } from '../dish';
 import { mound, type Paint } from '../layers/masses';
+import { floatingOil } from '../layers/oil';
 import { sauce } from '../layers/sauces';
 import { disc, ragged } from '../layout/regions';
 import { atan2, hypot, lerp, max, sin, smoothstep, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
-import { finishingOil } from './finishing-oil';
 
 const hummus = sauce(0xecd09c, 0xdeb878, { gloss: 0.35, texture: 0.45 });
+
+const goldenOil = floatingOil(0xe8bc40, 0xd49c18);
 
 /** A spoonful pushed round into a furrow, where oil gathers. */
 export function hummusSwoop(at: Point, radius: number): Layer {
@@ -18,11 +20,11 @@ export function hummusSwoop(at: Point, radius: number): Layer {
       sin(atan2(dy, dx) + fromMiddle * 15 + 0.9 * noise2(x, y, radius)) *
       smoothstep(0, 45, depth) *
       smoothstep(0, 0.2, fromMiddle);
-    const oilLevel = lerp(-0.3, -1.1, smoothstep(0.3, 0.85, fromMiddle));
+    const oilLevel = lerp(-0.1, -1.1, smoothstep(0.4, 0.95, fromMiddle));
     hummus(x, y, surface, depth);
     surface.height += 9 * max(ridge, oilLevel);
     if (ridge > oilLevel) return;
-    finishingOil(x, y, surface, 11 * (oilLevel - ridge));
+    goldenOil(x, y, surface, 9 * (oilLevel - ridge));
     surface.bump = 0;
   };
   return mound(furrowed, ragged(disc(at, radius), 12, radius), {

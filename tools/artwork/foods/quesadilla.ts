@@ -1,46 +1,59 @@
+import { bean } from '../cuts/bean';
 import { together, type Layer } from '../dish';
 import { slab, supportHeight, type Paint } from '../layers/masses';
 import { scatter, type Food } from '../layers/pieces';
-import { inset, ragged, rectangle, sector, without } from '../layout/regions';
-import { frame, smoothstep, type Point } from '../renderer/math';
+import { coat } from '../layers/sauces';
+import { disc, inset, ragged, sector, within, without } from '../layout/regions';
+import { polar, smoothstep, type Point } from '../renderer/math';
 import { fractal2 } from '../renderer/noise';
-import { stain } from '../renderer/surface';
+import { mix, stain } from '../renderer/surface';
 import { meltedCheddar } from './cheddar';
 import { cornTortilla } from './tortilla';
 
-const RADIUS = 285;
-const SPREAD = 40;
+const RADIUS = 330;
+const SPREAD = 38;
+
+/** Frying fades the mottling, which in cheese would look like the skin of a nut. */
+export const friedPintoBean = bean(
+  { colors: [0xa8643c, 0x88482c], gloss: 0.7, glow: 0.4 },
+  54,
+  27,
+  { eye: 0xe8d0a8 },
+);
 
 const crisped: Paint = (x, y, surface, depth) => {
+  const heat =
+    smoothstep(0, 46, depth) * (0.5 + 0.4 * fractal2(x, y, 120, 2) + 0.42 * fractal2(x, y, 38, 4));
   cornTortilla(x, y, surface, depth);
-  stain(surface, 0xeeb864, smoothstep(4, 60, depth) * (0.65 + 0.7 * fractal2(x, y, 110, 2)));
+  stain(surface, 0xf0c474, smoothstep(0.15, 0.6, heat));
+  mix(surface, 0x9c5216, 0.85 * smoothstep(0.5, 0.95, heat));
   surface.gloss = 0.35;
   surface.rough = 0.3;
 };
 
-/** A wedge that widens from `tip` toward `turn`. Its top has slid aside, so the filling shows along the cut. */
+/** A wedge that widens from `tip` toward `turn`. Its top has slid back, so the filling shows along both sides. */
 export function quesadillaWedge(tip: Point, turn: number, filling: Food): Layer {
-  const wedgeFrom = (at: Point) => sector(at, RADIUS, turn - SPREAD, turn + SPREAD);
-  const bottom = wedgeFrom(tip);
-  const cutHeading = turn - SPREAD;
-  const alongCut = frame(tip, cutHeading);
-  const cut = rectangle(alongCut(RADIUS / 2, 16), [RADIUS / 2 - 6, 30], cutHeading);
-  const top = without(
-    ragged(bottom, 3),
-    rectangle(alongCut(RADIUS / 2, -10), [RADIUS, 46], cutHeading),
-  );
+  const wedgeFrom = (setBack: number) =>
+    sector(polar(tip, setBack, turn), RADIUS, turn - SPREAD, turn + SPREAD);
+  const bottom = wedgeFrom(0);
+  const top = ragged(within(wedgeFrom(54), bottom), 2.5);
+  const exposed = without(inset(bottom, 6), inset(wedgeFrom(54), 2));
   return (scene) => {
-    const base = supportHeight(scene, bottom, 0.9);
+    const base = supportHeight(scene, bottom, 0.97);
     together(
       slab(crisped, bottom, { thickness: 8, base }),
-      slab(meltedCheddar, ragged(cut, 16, 46), {
-        thickness: 14,
-        base: base + 2,
-        lumps: 3,
-        lumpSize: 30,
+      slab(meltedCheddar, within(ragged(wedgeFrom(-8), 13, 75), disc(tip, RADIUS - 8)), {
+        thickness: 16,
+        base,
+        lumps: 2,
       }),
-      scatter(filling, inset(cut, 14), 17, { evenness: 8, z: base + 17, follow: 0 }),
-      slab(crisped, top, { thickness: 10, base: base + 28, lumps: 4, lumpSize: 150 }),
+      scatter(filling, within(exposed, disc(tip, RADIUS - 14)), 26, {
+        evenness: 12,
+        z: base + 15,
+        follow: 0,
+      }),
+      coat(meltedCheddar, inset(exposed, -10), { film: 0.03, level: 0 }),
+      slab(crisped, top, { thickness: 10, base: base + 25, lumps: 3, lumpSize: 150 }),
     )(scene);
   };
 }

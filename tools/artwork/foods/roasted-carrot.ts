@@ -6,10 +6,10 @@ import { material, mix } from '../renderer/surface';
 /** Half a carrot, split along its length, with its tip toward `turn`. Most lie cut side up. */
 export const roastedCarrot: Solid = (random) => {
   const a = random(205, 245);
-  const crown = random(33, 40);
+  const crown = random(35, 42);
   const sag = random(-26, 26);
   const seed = random(0, 99);
-  const cutSide = random() < 0.7 ? 1 : -1;
+  const cutSide = random() < 0.8 ? 1 : -1;
   const across = (x: number, y: number) => y + sag * ((x / a) ** 2 - 0.5);
   const girth = (x: number) =>
     lerp(crown, 9, clamp((x + a) / (2 * a)) ** 1.6) + 1.3 * noise2(x, 0, 46, seed);
@@ -20,13 +20,13 @@ export const roastedCarrot: Solid = (random) => {
       0.85 *
       smoothMax(smoothMax(hypot(across(x, y), z) - girth(x), abs(x) - a, 16), z * cutSide - 5, 6),
     grain: (x, y, z) =>
-      0.35 * noise3(x * 0.3, y, z, 9, seed) + (z * cutSide < 3 ? 0.8 * wrinkle(x, y) : 0),
+      0.35 * noise3(x * 0.3, y, z, 9, seed) + (z * cutSide < 3 ? 0.4 * wrinkle(x, y) : 0),
     paint(x, y, z, surface) {
       const outward = abs(across(x, y)) / girth(x);
       const onCut = smoothstep(1, 4, z * cutSide);
       const heat =
-        0.3 +
-        0.5 * fractal2(x * 0.45, y, 36, seed) +
+        0.42 +
+        0.55 * fractal2(x * 0.45, y, 36, seed) +
         0.14 * noise2(x, y * 0.4, 6, seed) +
         0.36 * (cutSide > 0 ? bell(outward - 0.88, 0.2) : bell(outward, 0.45)) +
         0.45 * smoothstep(a - 50, a, abs(x));

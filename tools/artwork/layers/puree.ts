@@ -13,6 +13,6 @@ export function puree(paint: Paint, center: Point): Paint {
     const strength = smoothstep(20, 110, fromMiddle) * smoothstep(-0.7, 0.6, noise2(x, y, 220, 4));
     paint(x, y, surface, depth);
     shade(surface, 1 + 0.07 * noise2(x, y, 4) - 0.3 * smoothstep(0.72, 0.95, noise2(x, y, 5, 2)));
-    surface.height += 2.8 * ring * strength;
+    surface.height += 4.2 * ring * strength;
   };
 }
