@@ -1,5 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const { withInlineRequires } = require('./tools/inlineRequires');
-
-module.exports = withInlineRequires(getDefaultConfig(__dirname));
+module.exports = require('./tools/metroConfig').metroConfigFor(__dirname);

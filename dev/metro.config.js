@@ -1,9 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
-
-const { withInlineRequires } = require('../tools/inlineRequires');
-
-module.exports = {
-  ...withInlineRequires(getDefaultConfig(__dirname)),
-  watchFolders: [path.resolve(__dirname, '..')],
-};
+module.exports = require('../tools/metroConfig').metroConfigFor(__dirname);

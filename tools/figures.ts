@@ -1,9 +1,7 @@
 // Prints the plan's nutrition per person and day, as the Markdown table of docs/content.md.
+import { cookbook } from './cookbook';
+import { markdownTable } from './markdownTable';
 import { dailyMean, dayTotal } from './planFigures';
-import days from '../src/data/days.json';
-import { ingredients } from '../src/data/ingredients';
-import { loadCookbook } from '../src/data/loadCookbook';
-import { recipes } from '../src/data/recipes';
 import type { Nutrient } from '../src/domain/nutrition';
 
 const COLUMNS: readonly { heading: string; nutrient: Nutrient; decimals: number }[] = [
@@ -25,23 +23,6 @@ function row(label: string, figureOf: (nutrient: Nutrient) => number): string[] 
   );
   return [label, ...cells];
 }
-
-function markdownTable(headings: readonly string[], rows: readonly string[][]): string {
-  const widths = headings.map((heading, column) =>
-    Math.max(heading.length, ...rows.map((cells) => cells[column]?.length ?? 0)),
-  );
-  const rule = widths.map((width) => ':'.padStart(width, '-'));
-  return [headings, rule, ...rows]
-    .map((cells) => cells.map((cell, column) => cell.padStart(widths[column] ?? 0)))
-    .map((cells) => `| ${cells.join(' | ')} |`)
-    .join('\n');
-}
-
-// Only the app's bundler can load the picture files, and the figures do not need them.
-const pictures = Object.fromEntries(
-  recipes.map(({ imageAsset }) => [imageAsset, { large: 0, small: 0 }]),
-);
-const cookbook = loadCookbook({ days, recipes, ingredients, pictures });
 
 console.log(
   markdownTable(

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import type { StackParams } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { Scene } from './Scene';
 import { TabNavigator } from './TabNavigator';
 import { useLayout } from '../context/LayoutContext';
 import { usePreference } from '../hooks/usePreference';
@@ -19,14 +20,21 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// In a browser a card collapses the screen under it, and a recycling list there loses its place.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 /** Until the notice is accepted it is the only screen there is, so no link can get past it. */
 export function StackNavigator() {
   const noticeAccepted = usePreference('noticeAcceptedAt') !== undefined;
   const { reduceMotion } = useLayout();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={{
+        headerShown: false,
+        presentation,
+        animation: reduceMotion ? 'none' : 'default',
+      }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
     >
       {noticeAccepted ? (
         <>
