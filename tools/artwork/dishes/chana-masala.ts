@@ -22,7 +22,7 @@ const center: Point = [480, 505];
 const vessel = bowl(center, 420, 'cobalt', { height: 76, well: 0.65 });
 const curry = ragged(oval([545, 560], [310, 255], -48), 24, 130);
 const masala = sauce(0xac4812, 0x7c2c0c, { texture: 1 });
-const turmericOil = sauce(0xe8a030, 0xd47c20);
+const turmericOil = sauce(0xecb020, 0xd88c14);
 const friedOnion = chunk({ colors: [0xc87c30, 0x8c4416] }, [22, 13, 9]);
 const simmeredChickpea = tinted(chickpea, 0xfff0c0);
 
@@ -39,7 +39,7 @@ export default {
       }),
     ],
     curry: [
-      coat(turmericOil, ragged(inset(curry, -20), 16, 40), { level: 0, film: 0.55 }),
+      coat(turmericOil, ragged(inset(curry, -20), 16, 40), { level: 0, film: 0.85 }),
       mound(masala, curry, { thickness: 7, dome: 20, lumps: 5 }),
       scatter(resized(cookedTomato, 0.8), inset(curry, 20), 34, {
         sink: 9,
@@ -53,24 +53,24 @@ export default {
         contact: 0.3,
         evenness: 12,
       }),
-      scatter(simmeredChickpea, inset(curry, 60), 40, {
+      scatter(simmeredChickpea, inset(curry, 60), 26, {
         tumble: 1.5,
         sink: 16,
         settle: 6,
         evenness: 6,
       }),
-      coat(masala, inset(curry, -8), { level: 0, film: 0.26 }),
+      coat(masala, inset(curry, -8), { level: 0.6, film: 0.32, spread: 6 }),
     ],
     garnish: [
       scatter(cilantro, disc(curry.center, 130), 6, { evenness: 3, focus: 0.9 }),
-      scatter(choppedCilantro, inset(curry, -30), 90, { focus: 0.7 }),
+      scatter(choppedCilantro, curry, 90, { focus: 0.7 }),
     ],
   },
   props: [
     sideDish([895, 140], 150, 'rust', (middle, inside) => [
       pool(yogurt, inside, { level: 50, dome: 8, lumps: 5 }),
-      scatter(resized(gratedCucumber, 0.7), middle, 60, { sink: 3, contact: 0.4, evenness: 3 }),
-      coat(yogurt, inside, { film: 0.35 }),
+      scatter(gratedCucumber, middle, 60, { sink: 0, contact: 0.4, evenness: 3 }),
+      coat(yogurt, inside, { level: -0.5, film: 0.15 }),
       scatter(choppedMint, middle, 30),
     ]),
     spoon([945, 700], 108),

@@ -5,7 +5,6 @@ import { chiliFlake } from '../foods/chili';
 import { choppedCilantro, cilantro } from '../foods/cilantro';
 import { fetaCrumb } from '../foods/feta';
 import { firmPoachedEgg } from '../foods/firm-poached-egg';
-import { paprika } from '../foods/paprika';
 import { toastStrips } from '../foods/toast-strips';
 import { cookedTomato, reducedTomatoSauce } from '../foods/tomato';
 import { pool } from '../layers/masses';
@@ -13,7 +12,7 @@ import { resized, scatter, tinted } from '../layers/pieces';
 import { coat, tideLine } from '../layers/sauces';
 import { disc, without } from '../layout/regions';
 import { linen } from '../props/linen';
-import { polar, type Point } from '../renderer/math';
+import type { Point } from '../renderer/math';
 import { skillet } from '../vessels/skillet';
 
 const center: Point = [490, 490];
@@ -55,10 +54,7 @@ export default {
       coat(reducedTomatoSauce, vessel.inside, { level: 0.1, film: 0.2 }),
       tideLine(0x5c1c08, vessel.inside),
     ],
-    eggs: [
-      ...eggs.map(firmPoachedEgg),
-      ...eggs.map((at, index) => paprika(polar(at, 50, index * 130), 52)),
-    ],
+    eggs: eggs.map(firmPoachedEgg),
     garnish: [
       scatter(fetaCrumb, clearOfEggs(320, 104), 36, { tumble: 0.6, sink: 3 }),
       scatter(cilantro, disc(center, 36), 2, { evenness: 6 }),

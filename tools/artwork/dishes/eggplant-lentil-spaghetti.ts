@@ -1,3 +1,4 @@
+import { flake } from '../cuts/flake';
 import type { Dish } from '../dish';
 import { basil } from '../foods/basil';
 import { chiliFlake } from '../foods/chili';
@@ -8,10 +9,11 @@ import { cookedTomato, tomatoSauce } from '../foods/tomato';
 import { tomatoSpaghetti } from '../foods/tomato-spaghetti';
 import { bed } from '../layers/bed';
 import { mound, pool } from '../layers/masses';
+import { matte } from '../layers/matte';
 import { nest } from '../layers/nest';
-import { place, scatter, slump, tinted } from '../layers/pieces';
+import { place, resized, scatter, slump, tinted } from '../layers/pieces';
 import { coat } from '../layers/sauces';
-import { disc, ragged, without } from '../layout/regions';
+import { disc, oval, ragged, without } from '../layout/regions';
 import { fork } from '../props/cutlery';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
@@ -19,8 +21,9 @@ import { polar, type Point } from '../renderer/math';
 import { bowl } from '../vessels/bowl';
 
 const center: Point = [530, 512];
-const vessel = bowl(center, 440, 'white', { height: 70, well: 0.62 });
-const ladleful = ragged(disc(center, 215), 50, 110);
+const vessel = bowl(center, 440, 'cream', { height: 70, well: 0.62 });
+const tornBasil = flake(0x34681e, 0x5a9230, 14, 34);
+const ladleful = ragged(disc(center, 170), 110, 120);
 const spoonfuls = [
   polar(center, 170, -50),
   polar(center, 235, 20),
@@ -29,7 +32,7 @@ const spoonfuls = [
   polar(center, 200, 235),
 ];
 const betweenSpoonfuls = without(
-  disc(center, 265),
+  disc(center, 285),
   disc(center, 50),
   ...spoonfuls.map((at) => disc(at, 70)),
 );
@@ -41,12 +44,12 @@ export default {
   food: {
     spaghetti: [
       pool(tomatoSauce, ragged(disc(center, 310), 12), { level: 40, dome: 16 }),
-      nest(tomatoSpaghetti, center, 376),
+      nest(tomatoSpaghetti, center, 394),
       slump(vessel.inside, 90, 0.55),
     ],
     sauce: [
-      coat(tomatoSauce, ladleful, { level: 3, film: 0.6, spread: 12 }),
-      scatter(cookedTomato, disc(center, 280), 34, {
+      coat(tomatoSauce, ladleful, { level: 1, film: 0.5, spread: 9 }),
+      scatter(matte(resized(cookedTomato, 0.8)), disc(center, 270), 50, {
         sink: 10,
         contact: 0.4,
         focus: 0.8,
@@ -55,24 +58,25 @@ export default {
       scatter(tinted(redLentil, 0xf8b888), ladleful, 130, { sink: 3, contact: 0.4 }),
       coat(tomatoSauce, ladleful, { film: 0.35 }),
       scatter(friedEggplant, betweenSpoonfuls, 22, {
-        evenness: 8,
-        sink: 20,
+        evenness: 14,
+        sink: 28,
         contact: 0.5,
         tumble: 0.3,
         follow: 0.3,
       }),
-      coat(tomatoSauce, ragged(disc(center, 280), 50), { level: -1.5, film: 0.08 }),
+      coat(tomatoSauce, ragged(disc(center, 310), 40), { level: -1.5, film: 0.07, spread: 7 }),
     ],
     garnish: [
-      ...spoonfuls.map((at) =>
-        mound(ricotta, ragged(disc(at, 40), 16, 75), {
-          thickness: 24,
-          dome: 10,
-          lumps: 6,
+      ...spoonfuls.map((at, index) =>
+        mound(ricotta, ragged(oval(at, [48 - index * 3, 37 - index * 2], index * 70), 12, 75), {
+          thickness: 20,
+          dome: 12,
+          lumps: 4,
           lumpSize: 70,
         }),
       ),
-      ...[-80, 35, 160].map((turn) => place(basil, [polar(center, 52, turn)], { turn })),
+      ...[-80, 35, 160].map((turn) => place(basil, [polar(center, 56, turn)], { turn })),
+      scatter(tornBasil, disc(center, 300), 22, { evenness: 3 }),
       scatter(chiliFlake, disc(center, 290), 50),
     ],
   },

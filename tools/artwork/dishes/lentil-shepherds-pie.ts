@@ -4,6 +4,7 @@ import { greenLentil } from '../foods/lentil';
 import { rakedMash } from '../foods/mashed-potato';
 import { pea } from '../foods/pea';
 import { pool, slab } from '../layers/masses';
+import { matte } from '../layers/matte';
 import { resized, scatter, tinted } from '../layers/pieces';
 import { coat, sauce, tideLine } from '../layers/sauces';
 import { inset, oval, ragged, within, without } from '../layout/regions';
@@ -19,7 +20,7 @@ const vessel = bakingDish(center, [455, 350], 'cobalt', { turn: tilt, corner: 29
 const gravy = sauce(0x7c4016, 0x9c541c, { edge: 0x84380e, texture: 0.5 });
 const scooped = ragged(oval(inDish(280, 165), [220, 185], tilt), 26, 130);
 const filling = within(scooped, inset(vessel.inside, 42));
-const mash = without(ragged(inset(vessel.inside, 32), 18, 100), scooped);
+const mash = within(ragged(inset(vessel.inside, 32), 18, 100), without(vessel.inside, scooped));
 
 export default {
   ground: 'mustard',
@@ -28,14 +29,19 @@ export default {
   food: {
     filling: [
       pool(gravy, vessel.inside, { level: 64, lumps: 5 }),
-      scatter(greenLentil, without(inset(vessel.inside, 28), inset(mash, 16)), 620, {
-        tumble: 0.45,
-        sink: 1,
-        contact: 0.6,
-        evenness: 3,
-      }),
-      coat(gravy, vessel.inside, { level: -2, film: 0.14 }),
-      scatter(tinted(resized(dicedCarrot, 0.8), 0xf0dcc0), filling, 19, {
+      scatter(
+        matte(tinted(greenLentil, 0xffe4b4)),
+        without(inset(vessel.inside, 28), inset(mash, 16)),
+        620,
+        {
+          tumble: 0.45,
+          sink: 1,
+          contact: 0.6,
+          evenness: 3,
+        },
+      ),
+      coat(gravy, vessel.inside, { level: -1.5, film: 0.2 }),
+      scatter(matte(tinted(resized(dicedCarrot, 0.8), 0xf0e8c0)), filling, 19, {
         evenness: 8,
         sink: 9,
         contact: 0.4,

@@ -6,6 +6,7 @@ import { mushroomSlice } from '../foods/mushroom';
 import { penne } from '../foods/penne';
 import { whiteBean } from '../foods/white-bean';
 import { pool } from '../layers/masses';
+import { matte } from '../layers/matte';
 import { place, resized, scatter, slump, tinted } from '../layers/pieces';
 import { coat, sauce, tideLine } from '../layers/sauces';
 import { disc, ragged } from '../layout/regions';
@@ -18,7 +19,8 @@ import { bowl } from '../vessels/bowl';
 const center: Point = [500, 512];
 const vessel = bowl(center, 432, 'forest');
 const goldenPenne = tinted(penne, 0xfff0d0);
-const searedMushroom = tinted(resized(mushroomSlice, 1.1), 0xe4cc9c);
+const wiltedKale = tinted(kale, 0xf4e8b8);
+const searedMushroom = matte(tinted(resized(mushroomSlice, 1.1), 0xf4dcb0));
 const beanCream = sauce(0xf4e6c4, 0xe6cea0, { texture: 0.2 });
 
 export default {
@@ -27,21 +29,22 @@ export default {
   vessel,
   food: {
     pasta: [
-      pool(beanCream, vessel.inside, { level: 60, lumps: 0.5 }),
+      pool(beanCream, vessel.inside, { level: 55, lumps: 0.5 }),
       tideLine(0xc8b484, vessel.inside),
-      scatter(goldenPenne, disc(center, 328), 76, { evenness: 10, sink: 10, contact: 0.5 }),
+      scatter(goldenPenne, disc(center, 326), 84, { evenness: 10, sink: 10, contact: 0.5 }),
       scatter(whiteBean, disc(center, 340), 24, { evenness: 6, settle: 5, sink: 8 }),
       coat(beanCream, vessel.inside, { level: -2, film: 0.15 }),
-      scatter(kale, disc(center, 330), 18, { evenness: 10, sink: 2 }),
-      scatter(searedMushroom, disc(center, 325), 12, { evenness: 20, sink: 4 }),
       scatter(goldenPenne, disc(center, 305), 36, { evenness: 12, settle: 8, sink: 12 }),
       slump(vessel.inside, 96, 0.6),
       scatter(whiteBean, disc(center, 315), 22, { evenness: 6, settle: 5, sink: 8 }),
-      coat(beanCream, ragged(disc(center, 320), 50), { level: -1, film: 0.12 }),
+      coat(beanCream, ragged(disc(center, 320), 50), { level: -1, film: 0.06 }),
     ],
     toppings: [
-      scatter(kale, disc(center, 270), 8, { evenness: 14, sink: 2, contact: 0.8 }),
-      scatter(searedMushroom, disc(center, 285), 14, {
+      scatter(wiltedKale, disc(center, 305), 17, { evenness: 10, sink: 3, contact: 0.7 }),
+      scatter(searedMushroom, disc(center, 310), 12, { evenness: 10, sink: 4, tumble: 0.5 }),
+      scatter(goldenPenne, disc(center, 270), 11, { evenness: 12, settle: 8, sink: 14 }),
+      scatter(whiteBean, disc(center, 300), 12, { evenness: 6, settle: 5, sink: 8 }),
+      scatter(searedMushroom, disc(center, 275), 11, {
         evenness: 22,
         sink: 3,
         tumble: 0.4,
@@ -56,7 +59,7 @@ export default {
   },
   props: [
     fork([980, 640], 99),
-    sideDish([75, 85], 112, 'cream', (middle) => [
+    sideDish([88, 95], 112, 'cream', (middle) => [
       place(resized(lemonWedge, 0.85), [middle.center], { turn: 140, tumble: 0.05, follow: 0 }),
     ]),
   ],

@@ -17,7 +17,7 @@ const center: Point = [512, 512];
 const tilt = 9;
 const inPan = frame(center, tilt);
 const vessel = bakingDish(center, [452, 372], 'enamel', { turn: tilt, corner: 80 });
-const spicedQuinoa = tinted(resized(quinoa, 0.85), 0xf0b47c);
+const spicedQuinoa = tinted(resized(quinoa, 0.85), 0xf0b464);
 const spilled = ragged(rectangle(center, [350, 70], tilt, 60), 30);
 const peppers = [
   pepperHalf(inPan(-258, -148), tilt - 102),

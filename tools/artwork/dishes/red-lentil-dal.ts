@@ -1,7 +1,5 @@
 import type { Dish } from '../dish';
 import { choppedCilantro, cilantro } from '../foods/cilantro';
-import { cuminSeed } from '../foods/cumin-seed';
-import { friedGarlic } from '../foods/garlic';
 import { lemonWedge } from '../foods/lemon';
 import { dal, redLentil } from '../foods/lentil';
 import { whiteRice } from '../foods/rice';
@@ -24,7 +22,6 @@ const vessel = bowl(center, 420, 'slate');
 const brim = disc(center, 362);
 const rice = within(ragged(oval([365, 385], [275, 168], -45), 14, 90), disc(center, 372));
 const lemon: Point = [712, 292];
-const tempering = oval([615, 615], [150, 85], -45);
 const openDal = without(disc(center, 325), inset(rice, -24));
 
 export default {
@@ -38,8 +35,8 @@ export default {
       scatter(resized(cookedTomato, 0.8), openDal, 22, { sink: 14, contact: 0.4, evenness: 3 }),
       coat(dal, vessel.inside, { level: 0.35 }),
       tideLine(0xb86c1a, vessel.inside),
-      bleed(0xf0c8a0, tempering.center, 170),
-      scatter(wiltedSpinach, without(openDal, disc(lemon, 90), inset(tempering, 20)), 21, {
+      bleed(0xf0c8a0, [615, 615], 170),
+      scatter(wiltedSpinach, without(openDal, disc(lemon, 90)), 21, {
         evenness: 12,
       }),
     ],
@@ -48,8 +45,7 @@ export default {
       scatter(whiteRice, within(without(inset(rice, -24), rice), brim), 40, { sink: 3 }),
     ],
     garnish: [
-      scatter(cuminSeed, tempering, 90, { focus: 0.7 }),
-      scatter(friedGarlic, tempering, 15, { evenness: 3, focus: 0.7, sink: 1 }),
+      // The fried garlic and cumin are left out: they would be taken for almonds and ants.
       place(lemonWedge, [lemon], {
         turn: -128,
         sink: 22,

@@ -9,6 +9,7 @@ import { pickledOnion } from '../foods/red-onion';
 import { roastedSweetPotato } from '../foods/sweet-potato';
 import { curledTortilla } from '../foods/taco';
 import { mound } from '../layers/masses';
+import { matte } from '../layers/matte';
 import { heap, mixture, place, resized, scatter, tinted } from '../layers/pieces';
 import { sauce } from '../layers/sauces';
 import { inset, oval, ragged, rectangle } from '../layout/regions';
@@ -29,24 +30,24 @@ const pickle = mixture(
 );
 
 function taco(at: Point, turn: number): Layer[] {
-  const filling = oval(at, [205, 90], turn);
+  const filling = oval(at, [220, 98], turn);
   const onTaco = frame(at, turn);
   return [
     mound(crushedBeans, ragged(filling, 12), { thickness: 8 }),
-    scatter(resized(blackBean, 0.9), oval(at, [216, 92], turn), 78, {
+    scatter(resized(blackBean, 0.9), oval(onTaco(0, -10), [230, 92], turn), 92, {
       evenness: 8,
       sink: 5,
       contact: 0.5,
     }),
-    scatter(pickle, oval(onTaco(0, -24), [185, 66], turn), 30, { sink: 4, evenness: 3 }),
-    scatter(resized(roastedSweetPotato, 0.86), oval(onTaco(0, 16), [195, 58], turn), 14, {
+    scatter(pickle, oval(onTaco(0, -24), [200, 70], turn), 30, { sink: 4, evenness: 3 }),
+    scatter(matte(resized(roastedSweetPotato, 0.86)), oval(onTaco(0, 16), [208, 62], turn), 15, {
       evenness: 30,
       sink: 10,
       tumble: 0.4,
       contact: 0.5,
       follow: 0.3,
     }),
-    place(resized(avocadoSlice, 0.95), [onTaco(-48, -56), onTaco(44, -68)], {
+    place(avocadoSlice, [onTaco(-48, -62), onTaco(44, -76)], {
       turn: turn + 180,
       tumble: 0.08,
       follow: 0.2,
@@ -61,28 +62,28 @@ function taco(at: Point, turn: number): Layer[] {
 }
 
 const tacos: [at: Point, turn: number][] = [
-  [onBoard(-268, 8), tilt + 92],
+  [onBoard(-284, 8), tilt + 92],
   [onBoard(0, -10), tilt + 90],
-  [onBoard(268, 8), tilt + 87],
+  [onBoard(280, 8), tilt + 87],
 ];
 
 export default {
   ground: 'denim',
   cloth: linen([190, 900], -62, { stripe: 'rust' }),
-  vessel: board(center, [468, 305], { turn: tilt, wood: 'walnut' }),
+  vessel: board(center, [490, 325], { turn: tilt, wood: 'walnut' }),
   food: {
-    tortillas: tacos.map(([at, turn]) => curledTortilla(at, 245, turn, FLOOR + 8)),
+    tortillas: tacos.map(([at, turn]) => curledTortilla(at, 262, turn, FLOOR + 8)),
     fillings: tacos.flatMap(([at, turn]) => taco(at, turn)),
     strays: [
-      scatter(choppedCilantro, rectangle(onBoard(0, 262), [400, 24], tilt), 16),
-      scatter(resized(fetaCrumb, 0.6), rectangle(onBoard(0, 262), [400, 20], tilt), 7),
+      scatter(choppedCilantro, rectangle(onBoard(0, 284), [400, 24], tilt), 16),
+      scatter(resized(fetaCrumb, 0.6), rectangle(onBoard(0, 284), [400, 20], tilt), 7),
     ],
   },
   props: [
-    sideDish([130, 95], 125, 'rust', (middle) => [
+    sideDish([115, 80], 125, 'rust', (middle) => [
       heap(fetaCrumb, inset(middle, 10), [70, 30], { tumble: 0.8 }),
     ]),
-    sideDish([880, 940], 135, 'cream', () => [
+    sideDish([895, 955], 135, 'cream', () => [
       place(
         limeWedge,
         [

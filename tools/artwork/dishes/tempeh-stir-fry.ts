@@ -7,6 +7,7 @@ import { greenBean } from '../foods/green-bean';
 import { glazedTempeh } from '../foods/tempeh';
 import { bed } from '../layers/bed';
 import { mound } from '../layers/masses';
+import { matte } from '../layers/matte';
 import { heap, mixture, scatter, slump, tinted } from '../layers/pieces';
 import { sauce } from '../layers/sauces';
 import { bleed } from '../layers/stains';
@@ -19,12 +20,12 @@ import { bowl } from '../vessels/bowl';
 
 const center: Point = [512, 505];
 const vessel = bowl(center, 432, 'charcoal', { height: 80, well: 0.65 });
-const rice = ragged(disc([496, 490], 358), 14, 90);
-const stirFry = oval([535, 525], [290, 240], -40);
+const rice = ragged(disc([506, 500], 368), 14, 90);
+const stirFry = oval([525, 518], [280, 235], -40);
 const glaze = sauce(0x5c2c0e, 0x80441a, { gloss: 0.9 });
 const vegetables = mixture(
   [tinted(greenBean(170, 0.78), 0xfff4d0), 5],
-  [tinted(pepperStrip, 0xf0e0c8), 3],
+  [matte(tinted(pepperStrip, 0xf0e0c8)), 3],
 );
 
 export default {
@@ -32,7 +33,7 @@ export default {
   cloth: linen([900, 130], -40, { stripe: 'slate' }),
   vessel,
   food: {
-    rice: [bed(brownRice, rice, { color: 0xcfb080, count: 4600, dome: 20 })],
+    rice: [bed(brownRice, rice, { color: 0xcfb080, count: 5200, dome: 20 })],
     vegetables: [
       bleed(0xd8a060, stirFry.center, 340),
       mound(glaze, ragged(inset(stirFry, 20), 16), { thickness: 4, lumps: 1 }),

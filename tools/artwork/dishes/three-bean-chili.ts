@@ -4,12 +4,12 @@ import { choppedCilantro, cilantro } from '../foods/cilantro';
 import { greenBean } from '../foods/green-bean';
 import { kidneyBean } from '../foods/kidney-bean';
 import { limeWedge } from '../foods/lime';
-import { pintoBean } from '../foods/pinto-bean';
+import { stewedPinto } from '../foods/stewed-pinto';
 import { cookedTomato } from '../foods/tomato';
 import { tortillaStrip } from '../foods/tortilla-strip';
 import { yogurtDollop } from '../foods/yogurt';
 import { pool } from '../layers/masses';
-import { heap, mixture, place, scatter, tinted } from '../layers/pieces';
+import { heap, mixture, place, scatter } from '../layers/pieces';
 import { coat, sauce, tideLine } from '../layers/sauces';
 import { disc, oval } from '../layout/regions';
 import { linen } from '../props/linen';
@@ -20,7 +20,8 @@ import { pot } from '../vessels/pot';
 const center: Point = [512, 512];
 const vessel = pot(center, 420, 'forest', -28);
 const chili = sauce(0x94300e, 0xb44c16, { edge: 0x6c1c08, texture: 0.7 });
-const beans = mixture([kidneyBean, 5], [tinted(pintoBean, 0xffdca8), 4], [greenBean(46), 2]);
+
+const beans = mixture([kidneyBean, 5], [stewedPinto, 4], [greenBean(46), 2]);
 const brim = disc(center, 352);
 
 export default {
@@ -31,8 +32,8 @@ export default {
     chili: [
       pool(chili, vessel.inside, { level: 98, dome: 8, lumps: 6, lumpSize: 90 }),
       scatter(cookedTomato, brim, 44, { sink: 11, contact: 0.4, evenness: 3 }),
-      scatter(beans, brim, 270, { evenness: 10, sink: 12, contact: 0.35, tumble: 0.4 }),
-      coat(chili, vessel.inside, { level: 0.4, film: 0.2 }),
+      scatter(beans, brim, 250, { evenness: 14, sink: 9, contact: 0.35, tumble: 0.4 }),
+      coat(chili, vessel.inside, { level: 0, film: 0.16 }),
       tideLine(0x8c3410, vessel.inside),
     ],
     toppings: [

@@ -60,8 +60,8 @@ function floret(random: Random, halved: boolean): Piece {
     paint(x, y, z, surface) {
       const head = crown(x, y, z);
       const exposure = halved
-        ? 0.26 + 0.4 * bell(head, 8)
-        : 0.2 + smoothstep(7, 2, head) * (0.3 - 0.6 * curd(x, y, z));
+        ? 0.2 + 0.3 * bell(head, 8)
+        : 0.24 + smoothstep(7, 2, head) * (0.34 - 0.6 * curd(x, y, z));
       const heat =
         sear * (exposure + 0.7 * fractal3(x, y, z, 52, seed) + 0.08 * noise3(x, y, z, 3, seed));
       material(surface, 0xf9edc8, 0.35, 0.3, 0.75);
@@ -73,6 +73,6 @@ function floret(random: Random, halved: boolean): Piece {
 }
 
 export const roastedCauliflower: Solid = (random) => {
-  const halved = random() < 0.5;
-  return resized(() => floret(random, halved), random(1.1, 1.35))(random);
+  const halved = random() < 0.15;
+  return resized(() => floret(random, halved), random(1.2, 1.42))(random);
 };

@@ -1,7 +1,3 @@
-import { strip } from '../cuts/strip';
+import { flake } from '../cuts/flake';
 
-export const gratedCucumber = strip(
-  { colors: [0xc8dc94, 0x9cc05c], skin: 0x5c8c34 },
-  [44, 9, 6],
-  0.4,
-);
+export const gratedCucumber = flake(0xb4d078, 0x7ca844, 10, 26);

@@ -18,11 +18,11 @@ export function curledTortilla(at: Point, radius: number, turn: number, base: nu
           radius - hypot(x, y / narrowing) + 4 * noise2(x, y, 110, seed) + noise2(x, y, 18, seed);
         if (depth < 0) return false;
         // One side stands taller, so that tacos in a row lean over one another.
-        const rise = radius * (y < 0 ? 0.46 : 0.24);
+        const rise = radius * (y < 0 ? 0.5 : 0.14);
         const side = abs(y) / (radius * narrowing);
         surface.height =
           base + 8 + rise * side ** 2.4 + 5 * shoulder(depth, 6) + 4 * noise2(x, y, 130, seed + 1);
-        cornTortilla(x * 0.7 + seed * 40, y, surface, depth);
+        cornTortilla(x * 0.6 + seed * 40, y * 0.8, surface, depth);
         return true;
       },
       turn,

@@ -1,7 +1,7 @@
 import { strip } from '../cuts/strip';
 import type { Solid } from '../layers/pieces';
 import { abs, smoothstep } from '../renderer/math';
-import { mix } from '../renderer/surface';
+import { mix, stain } from '../renderer/surface';
 import { cornTortilla } from './tortilla';
 
 export const tortillaStrip: Solid = (random) => {
@@ -10,7 +10,8 @@ export const tortillaStrip: Solid = (random) => {
   return {
     ...piece,
     paint(x, y, _z, surface) {
-      cornTortilla(x + offset, y, surface, 20);
+      cornTortilla(x * 1.4 + offset, y * 1.4, surface, 20);
+      stain(surface, 0xfff0c0, 1);
       mix(surface, 0xb06c24, 0.7 * smoothstep(30, 100, abs(x)));
     },
   };
