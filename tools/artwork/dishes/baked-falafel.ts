@@ -1,5 +1,5 @@
 import type { Dish } from '../dish';
-import { dicedCucumber } from '../foods/cucumber';
+import { cucumberChunk } from '../foods/cucumber-chunk';
 import { brokenFalafel, falafel } from '../foods/falafel';
 import { lemonWedge } from '../foods/lemon';
 import { choppedParsley, parsley } from '../foods/parsley';
@@ -7,19 +7,28 @@ import { pitaPocket } from '../foods/pita';
 import { dicedTomato } from '../foods/tomato';
 import { drizzle } from '../layers/drizzles';
 import { pool } from '../layers/masses';
-import { heap, mixture, place, resized, scatter } from '../layers/pieces';
+import { heap, mixture, place, resized, scatter, slump } from '../layers/pieces';
 import { puree } from '../layers/puree';
 import { sauce } from '../layers/sauces';
 import { zigzag } from '../layout/paths';
-import { disc, inset, oval } from '../layout/regions';
+import { disc, inset, oval, within, without } from '../layout/regions';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
 import { frame, type Point } from '../renderer/math';
 import { plate } from '../vessels/plate';
 
 const center: Point = [512, 512];
-const salad = mixture([dicedCucumber, 1], [dicedTomato, 1]);
+const salad = mixture([resized(cucumberChunk, 0.78), 1], [dicedTomato, 1]);
 const tahiniYogurt = sauce(0xfaf2de, 0xf0e2c0);
+
+const whole: Point[] = [
+  [785, 325],
+  [855, 462],
+];
+const broken: Point[] = [
+  [560, 455],
+  [708, 455],
+];
 
 function stuffedPita(at: Point, turn: number) {
   const inPocket = frame(at, turn);
@@ -37,27 +46,26 @@ function stuffedPita(at: Point, turn: number) {
 export default {
   ground: 'berry',
   cloth: linen([900, 860], 44, { stripe: 'slate' }),
-  vessel: plate(center, 460, 'slate'),
+  vessel: plate(center, 460, 'sky'),
   food: {
     pitas: [stuffedPita([345, 440], -28), stuffedPita([600, 670], -100)],
     extras: [
-      heap(salad, oval([545, 200], [175, 80], 4), [42, 14], { tumble: 1, settle: 5, sink: 8 }),
-      place(
-        falafel,
-        [
-          [765, 290],
-          [850, 440],
-        ],
-        { follow: 0, tumble: 0.1 },
+      heap(
+        salad,
+        without(
+          within(oval([570, 250], [230, 125], 18), disc(center, 385)),
+          ...[...whole, ...broken].map((at) => disc(at, 92)),
+        ),
+        [72, 14],
+        {
+          tumble: 0.6,
+          settle: 5,
+          sink: 8,
+        },
       ),
-      place(
-        brokenFalafel,
-        [
-          [590, 365],
-          [712, 425],
-        ],
-        { follow: 0.3, tumble: 0.15, contact: 0.95 },
-      ),
+      slump(disc([600, 230], 170), 55, 0.6),
+      place(falafel, whole, { follow: 0, tumble: 0.1, z: 84 }),
+      place(brokenFalafel, broken, { follow: 0, tumble: 0.15, z: 92 }),
       place(resized(lemonWedge, 0.95), [[262, 765]], {
         turn: 40,
         tumble: 0.05,
@@ -65,12 +73,11 @@ export default {
         contact: 0.97,
       }),
       place(parsley, [
-        [470, 305],
-        [668, 335],
-        [560, 490],
-        [790, 385],
+        [635, 390],
+        [780, 420],
+        [175, 690],
       ]),
-      scatter(choppedParsley, disc([650, 300], 170), 30),
+      scatter(choppedParsley, disc([650, 300], 170), 70),
     ],
   },
   props: [

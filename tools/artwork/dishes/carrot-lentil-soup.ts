@@ -1,16 +1,13 @@
 import type { Dish, Vessel } from '../dish';
 import { choppedCilantro, cilantro } from '../foods/cilantro';
 import { paprikaOil } from '../foods/finishing-oil';
-import { paprika } from '../foods/paprika';
 import { paprikaSpeck } from '../foods/paprika-speck';
 import { toastedPumpkinSeed } from '../foods/toasted-pumpkin-seed';
-import { drizzle } from '../layers/drizzles';
 import { pool } from '../layers/masses';
 import { droplet } from '../layers/oil';
 import { mixture, scatter } from '../layers/pieces';
 import { puree } from '../layers/puree';
-import { sauce, tideLine } from '../layers/sauces';
-import { spiral } from '../layout/paths';
+import { sauce, swirl, tideLine } from '../layers/sauces';
 import { disc, inset, oval } from '../layout/regions';
 import { spoon } from '../props/cutlery';
 import { linen } from '../props/linen';
@@ -21,22 +18,18 @@ const center: Point = [505, 520];
 const vessel = bowl(center, 405, 'cream', { lip: 10 });
 const secondBowl = bowl([1010, -5], 290, 'cream', { lip: 10 });
 const carrotPuree = sauce(0xe6942e, 0xd67a1e, { edge: 0xc86c18, gloss: 0.45, texture: 0.45 });
-const topping = oval([505, 520], [255, 92], 28);
+const topping = oval([505, 520], [190, 118], 28);
 
 const ladled = ({ inside }: Vessel) => [
   pool(puree(carrotPuree, inside.center), inside, { level: 78, lumps: 1.5, lumpSize: 90 }),
   tideLine(0xc06816, inside),
-  drizzle(
-    paprikaOil,
-    spiral(inside.center, [inside.reach * 0.42, inside.reach * 0.7], 150, 400),
-    26,
-  ),
-  drizzle(
-    paprikaOil,
-    spiral(inside.center, [inside.reach * 0.18, inside.reach * 0.66], -200, 200),
-    30,
-  ),
-  scatter(droplet(paprikaOil, 6, 26), inset(inside, 60), 60),
+  swirl(inside.center, inside.reach * 0.84, {
+    color: 0xb4420c,
+    halo: 0xdc6c10,
+    oil: 0xffd070,
+    twist: 25,
+  }),
+  scatter(droplet(paprikaOil, 6, 22), inset(inside, 60), 44),
 ];
 
 export default {
@@ -46,11 +39,9 @@ export default {
   food: {
     soup: ladled(vessel),
     garnish: [
-      paprika([420, 470], 130),
-      paprika([590, 570], 135),
       scatter(paprikaSpeck, disc(center, 310), 900, { focus: 0.7 }),
-      scatter(toastedPumpkinSeed, topping, 72, { evenness: 3, settle: 4, sink: 1 }),
-      scatter(cilantro, inset(topping, 36), 6, { evenness: 8 }),
+      scatter(toastedPumpkinSeed, topping, 70, { evenness: 5, settle: 4, sink: 1 }),
+      scatter(cilantro, inset(topping, 36), 5, { evenness: 8 }),
       scatter(choppedCilantro, disc(center, 290), 56, { focus: 0.7 }),
     ],
   },

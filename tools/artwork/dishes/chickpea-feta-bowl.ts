@@ -2,18 +2,18 @@ import type { Dish } from '../dish';
 import { bulgur } from '../foods/bulgur';
 import { chickpea } from '../foods/chickpea';
 import { cucumberChunk } from '../foods/cucumber-chunk';
-import { feta, fetaCrumb } from '../foods/feta';
 import { lemonWedge } from '../foods/lemon';
 import { choppedMint, mint } from '../foods/mint';
 import { oliveOil } from '../foods/olive-oil';
+import { softCheeseCrumb } from '../foods/soft-cheese-crumb';
 import { cherryTomatoHalf } from '../foods/tomato';
 import { pool } from '../layers/masses';
-import { heap, place, resized, scatter, slump } from '../layers/pieces';
+import { heap, place, scatter, slump } from '../layers/pieces';
 import { sauce } from '../layers/sauces';
 import { disc, inset, oval, within } from '../layout/regions';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
-import type { Point } from '../renderer/math';
+import { polar, type Point } from '../renderer/math';
 import { bowl } from '../vessels/bowl';
 
 const center: Point = [512, 508];
@@ -36,20 +36,29 @@ export default {
       scatter(choppedMint, disc(center, 350), 110),
     ],
     toppings: [
-      heap(cucumberChunk, inset(salad, 26), [40, 12], { tumble: 0.5, sink: 8, settle: 12 }),
-      scatter(cherryTomatoHalf, inset(salad, 44), 10, {
-        evenness: 30,
-        tumble: 0.35,
-        follow: 0.2,
-        sink: 20,
-      }),
+      heap(cucumberChunk, inset(salad, 30), [44, 10], { tumble: 0.3, sink: 4, settle: 20 }),
+      slump(salad, 85, 0.8),
       place(
         cherryTomatoHalf,
         [
-          [520, 290],
-          [735, 470],
+          [440, 235],
+          [555, 215],
+          [500, 345],
+          [665, 290],
+          [610, 400],
+          [775, 375],
+          [700, 500],
+          [810, 545],
         ],
-        { lean: [2.6, 0], sink: 24, settle: 3, follow: 0 },
+        { tumble: 0.18, follow: 0, z: 136 },
+      ),
+      place(
+        cherryTomatoHalf,
+        [
+          [575, 300],
+          [790, 460],
+        ],
+        { lean: [2.8, 0], follow: 0, z: 150 },
       ),
       heap(chickpea, chickpeas, [68, 24], { tumble: 1.5, settle: 28 }),
       place(lemonWedge, [[690, 755]], {
@@ -63,13 +72,15 @@ export default {
     ],
     garnish: [
       // The cumin seeds are left out: they would be taken for insects.
-      scatter(resized(feta, 0.85), oval([490, 535], [215, 60], 38), 9, {
-        evenness: 12,
-        tumble: 0.5,
-        sink: 10,
+      scatter(softCheeseCrumb(42, 66), oval([465, 520], [215, 52], 42), 12, {
+        evenness: 14,
+        sink: 6,
       }),
-      scatter(fetaCrumb, oval([480, 550], [270, 150], 38), 40, { tumble: 1, settle: 4 }),
-      scatter(mint, inset(salad, 70), 3, { evenness: 10 }),
+      scatter(softCheeseCrumb(12, 34), oval([480, 540], [270, 140], 42), 46, {
+        tumble: 0.6,
+        settle: 4,
+      }),
+      ...[165, 270, 50].map((turn) => place(mint, [polar([300, 325], 42, turn)], { turn })),
       scatter(choppedMint, disc(center, 310), 70, { tumble: 0.5 }),
     ],
   },

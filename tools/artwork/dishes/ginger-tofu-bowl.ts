@@ -20,14 +20,14 @@ const vessel = bowl(center, 422, 'charcoal');
 const tofu = oval([635, 580], [220, 120], -62);
 const bokChoy = resized(bokChoyHalf, 1.18);
 const triangles: [at: Point, turn: number][] = [
-  [[725, 430], 15],
-  [[765, 560], 45],
-  [[705, 690], 75],
-  [[590, 770], 105],
-  [[450, 785], 135],
-  [[610, 490], 30],
-  [[600, 610], 70],
-  [[490, 660], 110],
+  [[715, 425], 15],
+  [[745, 560], 45],
+  [[690, 680], 75],
+  [[585, 750], 105],
+  [[450, 765], 135],
+  [[600, 490], 30],
+  [[610, 610], 70],
+  [[490, 650], 110],
 ];
 const cutSideUp = { tumble: 0.04, follow: 0, z: 122 };
 
@@ -55,10 +55,10 @@ export default {
     tofu: triangles.map(([at, turn]) =>
       place(glazedTofuTriangle, [at], {
         turn,
-        lean: [-0.1, -0.2],
-        tumble: 0.08,
-        follow: 0.4,
-        sink: 26,
+        lean: [-0.12, -0.42],
+        tumble: 0.06,
+        follow: 0.1,
+        sink: 34,
         contact: 0.95,
       }),
     ),

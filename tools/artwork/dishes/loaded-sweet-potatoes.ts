@@ -27,7 +27,7 @@ const filling = mixture([resized(blackBean, 0.92), 5], [resized(corn, 0.9), 3]);
 export default {
   ground: 'sky',
   cloth: linen([900, 880], 40, { color: 'mustard', stripe: 'cream' }),
-  vessel: plate(center, 455, 'white'),
+  vessel: plate(center, 455, 'enamel'),
   food: {
     potatoes: halves.flatMap((half) => [
       bakedSweetPotato(half),

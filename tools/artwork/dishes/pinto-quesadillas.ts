@@ -17,8 +17,8 @@ import { bowl } from '../vessels/bowl';
 
 const center: Point = [505, 512];
 const vessel = board(center, [460, 460], { wood: 'walnut', corner: 460, turn: 42 });
-const filling = mixture([friedPintoBean, 4], [corn, 3], [choppedJalapeno, 3]);
-const slaw = disc([745, 585], 150);
+const filling = mixture([friedPintoBean, 5], [corn, 3], [choppedJalapeno, 2]);
+const slaw = disc([770, 575], 140);
 const cutSideUp = { tumble: 0.08, follow: 0, contact: 0.97 };
 
 export default {
@@ -30,16 +30,22 @@ export default {
       quesadillaWedge([610, 400], -122, filling),
       quesadillaWedge([490, 450], -152, filling),
       quesadillaWedge([520, 615], 100, filling),
-      quesadillaWedge([440, 540], 160, filling),
+      quesadillaWedge([425, 560], 152, filling),
+      quesadillaWedge([575, 500], 184, filling),
     ],
     slaw: [
-      bowl(slaw.center, 205, 'cream', { well: 0.02, height: 120 }).draw,
+      bowl(slaw.center, 192, 'cream', { well: 0.02, height: 120 }).draw,
       pool(sauce(0x4c1840, 0x6c2c5c), inset(slaw, -30), { level: 78, dome: 22 }),
-      scatter(mixture([resized(redCabbage, 0.9), 5], [gratedCarrot, 3]), inset(slaw, -6), 340, {
-        evenness: 2,
-        sink: 2,
-        contact: 0.45,
-      }),
+      scatter(
+        mixture([resized(redCabbage, 0.82), 5], [resized(gratedCarrot, 0.9), 3]),
+        inset(slaw, 8),
+        320,
+        {
+          evenness: 2,
+          sink: 2,
+          contact: 0.45,
+        },
+      ),
       coat(sauce(0xe8c8dc, 0xf4e4e0), inset(slaw, -20), { level: -5, film: 0.03 }),
       scatter(choppedCilantro, slaw, 50),
     ],
@@ -47,11 +53,12 @@ export default {
       place(limeWedge, [[720, 250]], { ...cutSideUp, turn: 255 }),
       place(limeWedge, [[800, 310]], { ...cutSideUp, turn: 225 }),
       place(cilantro, [
-        [745, 575],
-        [520, 520],
-        [700, 835],
+        [770, 570],
+        [400, 490],
+        [435, 520],
+        [700, 820],
       ]),
-      scatter(choppedCilantro, disc([430, 512], 330), 70),
+      scatter(choppedCilantro, disc([400, 512], 290), 60),
     ],
   },
 } satisfies Dish;

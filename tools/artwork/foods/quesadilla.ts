@@ -15,9 +15,9 @@ const SPREAD = 38;
 
 /** Frying fades the mottling, which in cheese would look like the skin of a nut. */
 export const friedPintoBean = bean(
-  { colors: [0xa8643c, 0x88482c], gloss: 0.7, glow: 0.4 },
-  54,
-  27,
+  { colors: [0xa86c3c, 0x86502a], gloss: 0.7, glow: 0.4 },
+  46,
+  28,
   { eye: 0xe8d0a8 },
 );
 

@@ -10,9 +10,9 @@ export const glazedTofuTriangle: Solid = (random) => {
   const sear = random(0.9, 1.05);
   const edge = (x: number, y: number) =>
     smoothMax(
-      smoothMax(y - x * 0.8 - size * 0.8, -y - x * 0.8 - size * 0.8, 12) * 0.78,
+      smoothMax(y - x * 0.8 - size * 0.8, -y - x * 0.8 - size * 0.8, 22) * 0.78,
       x - size,
-      12,
+      20,
     );
   return {
     half: [size + 4, size * 1.7, 32],
@@ -25,7 +25,7 @@ export const glazedTofuTriangle: Solid = (random) => {
     paint(x, y, z, surface) {
       const onFace = smoothstep(16, 26, abs(z));
       const heat =
-        sear * (0.16 + onFace * (0.58 + 0.36 * bell(edge(x, y), 11))) +
+        sear * (0.2 + onFace * (0.58 + 0.36 * bell(edge(x, y), 11))) +
         0.28 * fractal3(x, y, z, 40, seed) +
         0.1 * noise3(x, y, z, 5, seed);
       material(surface, 0xf6e0a8, 0.9, 0.1, 0.45);
