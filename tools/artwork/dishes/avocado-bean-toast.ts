@@ -1,6 +1,7 @@
 import { chunk } from '../cuts/chunk';
 import type { Dish } from '../dish';
 import { smashedAvocado } from '../foods/avocado';
+import { avocadoHalf } from '../foods/avocado-half';
 import { breadcrumb, breadSlice, toast } from '../foods/bread';
 import { chiliFlake } from '../foods/chili';
 import { lemonWedge } from '../foods/lemon';
@@ -8,7 +9,7 @@ import { choppedMint, mint } from '../foods/mint';
 import { pumpkinSeed } from '../foods/pumpkin-seed';
 import { whiteBean } from '../foods/white-bean';
 import { mound } from '../layers/masses';
-import { mixture, place, resized, scatter } from '../layers/pieces';
+import { place, resized, scatter } from '../layers/pieces';
 import { coat } from '../layers/sauces';
 import { disc, inset, ragged, without } from '../layout/regions';
 import { linen } from '../props/linen';
@@ -16,9 +17,9 @@ import type { Point } from '../renderer/math';
 import { plate } from '../vessels/plate';
 
 const upper = breadSlice([470, 345], [318, 158], -17);
-const lower = breadSlice([535, 672], [312, 156], -14);
+const lower = breadSlice([525, 668], [312, 156], -14);
 const slices = [upper, lower];
-const lemon: Point = [862, 452];
+const lemon: Point = [850, 450];
 const avocadoLump = chunk(
   { colors: [0xe2de84, 0xb0c050], skin: 0x5c8828, gloss: 0.4 },
   [54, 44, 32],
@@ -27,7 +28,7 @@ const avocadoLump = chunk(
 export default {
   ground: 'terracotta',
   cloth: linen([110, 860], -40, { stripe: 'slate' }),
-  vessel: plate([508, 508], 452, 'cream'),
+  vessel: plate([500, 500], 445, 'cream'),
   food: {
     toast: slices.flatMap((slice) => [
       toast(slice),
@@ -40,8 +41,9 @@ export default {
         tumble: 0.6,
         contact: 0.5,
       }),
-      coat(smashedAvocado, inset(slice, 48), { level: 0.8, film: 0.1 }),
-      scatter(whiteBean, inset(slice, 62), 15, { evenness: 10, sink: 11, settle: 10 }),
+
+      scatter(whiteBean, inset(slice, 62), 15, { evenness: 4, sink: 13, settle: 10 }),
+      coat(smashedAvocado, inset(slice, 48), { level: 0.3, film: 0.08 }),
     ]),
     lemon: [
       place(resized(lemonWedge, 0.92), [lemon], {
@@ -60,10 +62,11 @@ export default {
         scatter(chiliFlake, inset(slice, 50), 64),
       ]),
       scatter(
-        mixture([breadcrumb, 5], [pumpkinSeed, 1]),
-        without(disc([508, 508], 390), inset(upper, -22), inset(lower, -22), disc(lemon, 110)),
+        breadcrumb,
+        without(disc([500, 500], 385), inset(upper, -22), inset(lower, -22), disc(lemon, 110)),
         34,
       ),
     ],
   },
+  props: [place(avocadoHalf, [[925, 925]], { turn: -42, tumble: 0, follow: 0, sink: 8 })],
 } satisfies Dish;

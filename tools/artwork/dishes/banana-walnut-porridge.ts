@@ -1,16 +1,16 @@
 import type { Dish } from '../dish';
 import { bananaSlice } from '../foods/banana';
 import { cinnamon } from '../foods/cinnamon';
-import { mapleSyrup } from '../foods/maple-syrup';
-import { mapleWalnut, mapleWalnutPiece } from '../foods/maple-walnut';
+import { mapleWalnut } from '../foods/maple-walnut';
 import { milk } from '../foods/milk';
 import { oat, porridge } from '../foods/oat';
+import { choppedWalnut } from '../foods/walnut';
 import { pool } from '../layers/masses';
-import { fan, heap, resized, scatter } from '../layers/pieces';
-import { puddle, spilled } from '../layers/puddle';
+import { fan, heap, place, resized, scatter } from '../layers/pieces';
 import { coat, tideLine } from '../layers/sauces';
+import { bleed } from '../layers/stains';
 import { arc } from '../layout/paths';
-import { disc, inset, oval } from '../layout/regions';
+import { disc, inset, oval, without } from '../layout/regions';
 import { spoon } from '../props/cutlery';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
@@ -19,7 +19,15 @@ import { bowl } from '../vessels/bowl';
 
 const center: Point = [496, 500];
 const vessel = bowl(center, 410, 'cobalt');
-const nuts = oval([635, 565], [235, 125], -60);
+const walnuts: Point[] = [
+  [675, 350],
+  [745, 450],
+  [625, 470],
+  [705, 572],
+  [575, 590],
+  [635, 690],
+  [505, 705],
+];
 
 export default {
   ground: 'sky',
@@ -40,19 +48,19 @@ export default {
       cinnamon([520, 540], 120),
     ],
     walnuts: [
-      puddle(mapleSyrup, spilled(inset(nuts, 18), 16)),
-      scatter(mapleWalnutPiece, inset(nuts, -12), 22, { evenness: 6, sink: 3, tumble: 0.4 }),
-      scatter(mapleWalnut, inset(nuts, 22), 9, {
-        evenness: 30,
-        sink: 6,
-        tumble: 0.25,
-        follow: 0.3,
-      }),
+      ...walnuts.map((at) => bleed(0xf4cc90, at, 88)),
+      place(mapleWalnut, walnuts, { sink: 6, tumble: 0.2, follow: 0.2, contact: 0.85 }),
+      scatter(
+        choppedWalnut,
+        without(oval([640, 560], [255, 150], -60), ...walnuts.map((at) => disc(at, 58))),
+        34,
+        { sink: 4, tumble: 0.7, evenness: 3 },
+      ),
     ],
   },
   props: [
     sideDish([935, 105], 125, 'cream', (middle) => [
-      heap(resized(mapleWalnut, 0.85), inset(middle, 18), [5, 1], { settle: 6 }),
+      heap(resized(choppedWalnut, 1.5), inset(middle, 10), [60, 20], { settle: 6 }),
     ]),
     spoon([950, 700], 116),
   ],

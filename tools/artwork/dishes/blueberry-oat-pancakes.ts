@@ -17,7 +17,7 @@ const loose = { tumble: 0.8, settle: 14, evenness: 14, sink: 2 };
 const syrup = joined(
   oval([445, 470], [178, 150], 130),
   oval([325, 640], [120, 30], 112),
-  oval([345, 765], [135, 52], 36),
+  oval([345, 742], [150, 66], 33),
 );
 
 export default {

@@ -3,11 +3,9 @@ import { berryJuice, stewedBerry } from '../foods/berry-compote';
 import { mapleSyrup } from '../foods/maple-syrup';
 import { frenchToast, sandwichSlice } from '../foods/sandwich-bread';
 import { heapedYogurt } from '../foods/thick-yogurt';
-import { drizzle } from '../layers/drizzles';
 import { pool } from '../layers/masses';
 import { heap, scatter } from '../layers/pieces';
 import { joined, puddle, spilled } from '../layers/puddle';
-import { zigzag } from '../layout/paths';
 import { inset, oval } from '../layout/regions';
 import { fork } from '../props/cutlery';
 import { linen } from '../props/linen';
@@ -22,10 +20,19 @@ export default {
   vessel: plate([512, 510], 455, 'white'),
   food: {
     toast: [
-      puddle(mapleSyrup, spilled(oval([690, 330], [130, 70], 25), 14)),
       frenchToast(sandwichSlice([385, 445], 214, -24), 70),
       frenchToast(sandwichSlice([625, 545], 222, 16), 104),
-      drizzle(mapleSyrup, zigzag([270, 400], [790, 610], 150, 6), 19),
+      puddle(
+        mapleSyrup,
+        spilled(
+          joined(
+            oval([660, 510], [140, 112], 40),
+            oval([790, 600], [80, 30], 30),
+            oval([815, 665], [120, 58], 110),
+          ),
+          10,
+        ),
+      ),
     ],
     topping: [
       heapedYogurt([650, 470], 100),

@@ -16,27 +16,28 @@ import { cos, frame, radians, sin, type Point } from '../renderer/math';
 import { FLOOR } from '../vessels/floor';
 import { plate } from '../vessels/plate';
 
-const fold: Point = [488, 405];
-const turn = -18;
+const fold: Point = [410, 440];
+const turn = -52;
 const onOmelet = frame(fold, turn);
-const lower = halfMoon(fold, [375, 335], turn);
-const upper = halfMoon(fold, [368, 278], turn);
+const lower = halfMoon(fold, [378, 350], turn);
+const upper = halfMoon(fold, [362, 258], turn);
+/** A point on the omelet's open edge, or `out` beyond it. */
 const opening = (degrees: number, out = 0) =>
-  onOmelet((325 + out) * cos(radians(degrees)), (292 + out) * sin(radians(degrees)));
+  onOmelet((305 + out) * cos(radians(degrees)), (282 + out) * sin(radians(degrees)));
 
 export default {
   ground: 'sky',
   cloth: linen([900, 860], 40, { stripe: 'rust' }),
   vessel: plate([512, 508], 445, 'forest'),
   food: {
-    toast: [toast(breadSlice([490, 268], [255, 132], -8)), brown(disc([490, 268], 300), 0.55)],
+    toast: [toast(breadSlice([305, 375], [255, 128], -62)), brown(disc([305, 375], 300), 0.55)],
     omelet: [
-      slab(omelet, lower, { base: FLOOR, thickness: 22 }),
+      slab(omelet, lower, { base: FLOOR, thickness: 34 }),
       puddle(tomatoJuice, spilled(oval(onOmelet(0, 270), [200, 46], turn), 14)),
       place(
         burstTomato,
         [38, 72, 106, 140].map((angle) => opening(angle)),
-        { sink: 22 },
+        { sink: 26 },
       ),
       place(
         burstTomato,
@@ -51,16 +52,16 @@ export default {
       }),
     ],
     tomatoes: [
-      place(burstTomato, [opening(76, 70), opening(110, 72)], { sink: 8 }),
-      place(burstTomato, [opening(94, 80), opening(61, 62), opening(124, 52)], {
+      place(burstTomato, [opening(80, 125), opening(106, 120)], { sink: 8 }),
+      place(burstTomato, [opening(93, 150), opening(66, 112)], {
         sink: 4,
         lean: [3.1, 0],
       }),
     ],
     garnish: [
-      place(basil, [opening(138, 30)], { turn: 150 }),
-      place(basil, [opening(44, 50)], { turn: -10 }),
-      place(basil, [opening(88, 10)], { turn: 250 }),
+      place(basil, [opening(122, 100)], { turn: 150 }),
+      place(basil, [opening(50, 80)], { turn: -10 }),
+      place(basil, [opening(90, 50)], { turn: 250 }),
       scatter(blackPepper, lower, 110),
     ],
   },

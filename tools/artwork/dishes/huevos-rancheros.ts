@@ -1,7 +1,6 @@
 import type { Dish } from '../dish';
 import { avocadoSlice } from '../foods/avocado';
 import { blackBean } from '../foods/black-bean';
-import { tomatoJuice } from '../foods/burst-tomato';
 import { choppedCilantro, cilantro } from '../foods/cilantro';
 import { friedEgg } from '../foods/fried-egg';
 import { jalapenoRing } from '../foods/jalapeno';
@@ -10,7 +9,6 @@ import { cookedTomato, dicedTomato, tomatoSauce } from '../foods/tomato';
 import { cornTortilla } from '../foods/tortilla';
 import { mound, slab } from '../layers/masses';
 import { fan, mixture, place, resized, scatter } from '../layers/pieces';
-import { puddle } from '../layers/puddle';
 import { coat, sauce } from '../layers/sauces';
 import { arc } from '../layout/paths';
 import { disc, inset, oval, ragged, without } from '../layout/regions';
@@ -25,7 +23,7 @@ const eggs: Point[] = [
   [385, 590],
   [555, 385],
 ];
-const beans = ragged(oval([505, 505], [345, 228], -46), 24);
+const beans = ragged(oval([505, 505], [352, 245], -46), 24);
 const mashedBeans = sauce(0x442a28, 0x644036, { texture: 0.8 });
 const salsa = [oval([585, 570], [165, 72], -40), oval([345, 405], [100, 56], -50)].map((spoonful) =>
   ragged(spoonful, 22),
@@ -48,7 +46,6 @@ export default {
     ],
     eggs: [place(friedEgg, eggs)],
     salsa: salsa.flatMap((spoonful) => [
-      puddle(tomatoJuice, inset(spoonful, -12)),
       mound(tomatoSauce, spoonful, { thickness: 12 }),
       scatter(salsaChunk, inset(spoonful, 6), spoonful.reach ** 2 / 800, {
         evenness: 6,

@@ -1,17 +1,18 @@
 import type { Dish } from '../dish';
 import { slicedAlmond } from '../foods/almond';
 import { chiaSeed } from '../foods/chia';
-import { limeZest } from '../foods/lime';
+import { gratedLime } from '../foods/grated-zest';
 import { mangoCheek, mangoCube } from '../foods/mango';
 import { oat } from '../foods/oat';
 import { withChia } from '../foods/soaked-chia';
 import { pool } from '../layers/masses';
-import { heap, place, resized, scatter, tinted } from '../layers/pieces';
-import { coat, sauce, swirl } from '../layers/sauces';
+import { heap, place, scatter } from '../layers/pieces';
+import { coat, sauce } from '../layers/sauces';
+import { bleed } from '../layers/stains';
 import { disc, inset, oval, within, without } from '../layout/regions';
 import { spoon } from '../props/cutlery';
 import { linen } from '../props/linen';
-import type { Point } from '../renderer/math';
+import { polar, type Point } from '../renderer/math';
 import { jar } from '../vessels/jar';
 
 const center: Point = [480, 525];
@@ -26,25 +27,27 @@ export default {
   food: {
     oats: [
       pool(cream, vessel.inside, { level: 108, dome: 22, lumps: 6, lumpSize: 90 }),
-      scatter(tinted(oat, 0xfff4d8), inset(vessel.inside, 22), 480, {
+      scatter(oat, inset(vessel.inside, 22), 760, {
         tumble: 0.35,
         sink: 5,
         contact: 0.4,
         evenness: 3,
       }),
-      coat(cream, vessel.inside, { level: 0.5, film: 0.1 }),
-      swirl(center, 295, { color: 0xfcc030, halo: 0xfadc88, oil: 0xfff0c8, twist: 5 }),
+      coat(cream, vessel.inside, { level: 0.5, film: 0.25 }),
+      ...[45, 85, 120, 155, 190, 225].map((angle) =>
+        bleed(0xffd868, polar(fruit.center, 205, angle), 85),
+      ),
       scatter(chiaSeed, inset(vessel.inside, 16), 90),
     ],
-    mango: [heap(mangoCube, fruit, [42, 14], { tumble: 0.4, sink: 10 })],
+    mango: [heap(mangoCube, fruit, [46, 16], { tumble: 0.4, sink: 10 })],
     garnish: [
       scatter(
-        tinted(slicedAlmond, 0xfff0d4),
+        slicedAlmond,
         within(without(disc([370, 610], 210), inset(fruit, -30)), disc(center, 305)),
         20,
         { evenness: 6, settle: 4 },
       ),
-      scatter(resized(limeZest, 0.75), inset(fruit, -30), 70),
+      scatter(gratedLime, inset(fruit, -30), 130),
     ],
   },
   props: [

@@ -4,7 +4,7 @@ import { mapleSyrup } from '../foods/maple-syrup';
 import { goldenPearWedge, wholePear } from '../foods/pear';
 import { withChia } from '../foods/soaked-chia';
 import { pool } from '../layers/masses';
-import { fan, place, resized, scatter, tinted } from '../layers/pieces';
+import { fan, place, resized, scatter } from '../layers/pieces';
 import { puddle, spilled } from '../layers/puddle';
 import { sauce, tideLine } from '../layers/sauces';
 import { arc } from '../layout/paths';
@@ -20,25 +20,25 @@ const pudding = withChia(sauce(0xfaf2dc, 0xf0e0c0), 0.8);
 
 export default {
   ground: 'berry',
-  cloth: linen([120, 170], 38, { color: 'flax', stripe: 'cream' }),
+  cloth: linen([120, 170], 38, { stripe: 'sage' }),
   vessel,
   food: {
     pudding: [
-      pool(pudding, vessel.inside, { level: 74, dome: 22, lumps: 5, lumpSize: 120 }),
+      pool(pudding, vessel.inside, { level: 74, dome: 22, lumps: 9, lumpSize: 130 }),
       tideLine(0xeee4d0, vessel.inside),
-      puddle(mapleSyrup, spilled(oval([545, 480], [275, 185], 50), 18)),
+      puddle(mapleSyrup, spilled(oval([520, 495], [272, 178], 50), 18)),
     ],
     pears: [
-      fan(resized(goldenPearWedge, 1.08), arc([330, 640], 270, 12, -90), 7, {
-        turn: -90,
-        tilt: 0.2,
+      fan(resized(goldenPearWedge, 1.08), arc([330, 640], 270, -90, 12), 7, {
+        tilt: 0.16,
         lift: 18,
       }),
     ],
     almonds: [
-      scatter(tinted(slicedAlmond, 0xfff0d4), oval([360, 640], [220, 95], 45), 22, {
+      scatter(slicedAlmond, oval([372, 640], [185, 88], 45), 28, {
         evenness: 6,
-        settle: 4,
+        settle: 2,
+        tumble: 0.45,
       }),
     ],
   },

@@ -1,13 +1,15 @@
 import type { Dish } from '../dish';
 import { slicedAlmond } from '../foods/almond';
 import { breadSlice, toast } from '../foods/bread';
-import { lemonZest } from '../foods/lemon';
+import { gratedLemon } from '../foods/grated-zest';
 import { crushedRaspberry, raspberry, raspberryJam } from '../foods/raspberry';
 import { ricotta } from '../foods/ricotta';
 import { withChia } from '../foods/soaked-chia';
 import { mound } from '../layers/masses';
 import { heap, place, resized, scatter } from '../layers/pieces';
+import { spilled } from '../layers/puddle';
 import { swooped } from '../layers/spoon-marks';
+import { bleed } from '../layers/stains';
 import { inset, oval, ragged } from '../layout/regions';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
@@ -15,9 +17,13 @@ import { frame, type Point } from '../renderer/math';
 import { board } from '../vessels/board';
 
 const toasts = [
-  { at: [545, 342] as Point, turn: 14 },
-  { at: [470, 672] as Point, turn: 19 },
-].map(({ at, turn }) => ({ slice: breadSlice(at, [335, 160], turn), on: frame(at, turn) }));
+  { at: [545, 342] as Point, turn: 14, jamEnd: -1 },
+  { at: [470, 672] as Point, turn: 19, jamEnd: 1 },
+].map(({ at, turn, jamEnd }) => ({
+  slice: breadSlice(at, [335, 160], turn),
+  jam: spilled(oval(frame(at, turn)(85 * jamEnd, 20), [178, 98], turn), 12),
+  berries: oval(frame(at, turn)(-125 * jamEnd, 20), [125, 78], turn),
+}));
 
 export default {
   ground: 'denim',
@@ -27,23 +33,19 @@ export default {
     toast: toasts.flatMap(({ slice }) => [
       toast(slice),
       mound(swooped(ricotta, 12, 90), ragged(inset(slice, 34), 16), { thickness: 18, lumps: 2 }),
+      scatter(gratedLemon, inset(slice, 45), 130),
     ]),
-    jam: toasts.flatMap(({ on }) =>
-      [
-        oval(on(-165, 35), [84, 66], 60),
-        oval(on(-5, 5), [104, 72], 70),
-        oval(on(160, 25), [86, 66], 80),
-      ].flatMap((spoonful) => [
-        mound(withChia(raspberryJam, 0.25), ragged(spoonful, 20), { thickness: 7 }),
-        scatter(crushedRaspberry, inset(spoonful, 10), 22, { sink: 8 }),
-      ]),
-    ),
-    berries: toasts.map(({ slice }) =>
-      scatter(raspberry, inset(slice, 84), 7, { evenness: 24, tumble: 0.9, sink: 12 }),
+    jam: toasts.flatMap(({ jam }) => [
+      bleed(0xfcb4c4, jam.center, 215),
+      mound(withChia(raspberryJam, 0.3), jam, { thickness: 12 }),
+      scatter(resized(raspberry, 0.8), inset(jam, 34), 5, { evenness: 14, tumble: 1, sink: 24 }),
+      scatter(crushedRaspberry, inset(jam, 8), 50, { sink: 8 }),
+    ]),
+    berries: toasts.map(({ berries }) =>
+      scatter(raspberry, berries, 7, { evenness: 40, tumble: 1.1, sink: 12, settle: 5 }),
     ),
     garnish: toasts.flatMap(({ slice }) => [
-      scatter(resized(slicedAlmond, 0.85), inset(slice, 60), 11, { evenness: 8, settle: 8 }),
-      scatter(resized(lemonZest, 0.75), inset(slice, 45), 34, { settle: 6 }),
+      scatter(resized(slicedAlmond, 0.85), inset(slice, 66), 9, { evenness: 8, settle: 8 }),
     ]),
   },
   props: [

@@ -4,9 +4,10 @@ import { mix, stain } from '../renderer/surface';
 
 /** Clear amber, for a drizzle or a puddle: it only tints what it lies on. */
 export const mapleSyrup: Paint = (_x, _y, surface, depth) => {
-  stain(surface, 0xf2bc58, 0.7 + 0.3 * smoothstep(0, 6, depth));
-  stain(surface, 0xe8bc78, smoothstep(2, 34, depth) * 0.8);
-  mix(surface, 0xc07418, 0.25);
+  // Over a dark berry the amber would turn olive, so it shows only on what is pale.
+  const paleness = smoothstep(0.1, 0.45, surface.r);
+  stain(surface, 0xfcc470, paleness);
+  mix(surface, 0xa44e06, paleness * (0.2 + 0.52 * smoothstep(0, 30, depth)));
   surface.gloss = 1;
   surface.rough = 0.07;
   surface.glow = 0.9;

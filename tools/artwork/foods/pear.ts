@@ -15,24 +15,24 @@ export const goldenPearWedge: Solid = (random) => {
       ellipsoid(x - a * 0.3, y + 40, 0.1, a * 0.7, 48, 48),
       24,
     );
-  const core = (x: number, y: number) => 7 * bell(x + a * 0.34, 36) - y - 46;
+  const core = (x: number, y: number) => 8 * bell(x + a * 0.34, 32) - y - 46;
   return {
     half: [a + 4, 58, 21],
     shape: (x, y, z) =>
       0.85 * smoothMax(smoothMax(back(x, y), core(x, y), 8), abs(z) - 12 - y * 0.13, 7),
-    grain: (x, y, z) => 0.1 * noise3(x, y, z, 5, seed) + 1.3 * noise3(x * 0.5, y, z, 30, seed),
+    grain: (x, y, z) => 0.04 * noise3(x, y, z, 5, seed) + 1.1 * noise3(x * 0.5, y, z, 30, seed),
     paint(x, y, z, surface) {
       const heat =
         sear *
-        (0.3 +
-          0.42 * bell(max(back(x, y), core(x, y)) + 5, 10) +
+        (0.27 +
+          0.42 * bell(max(back(x, y), core(x, y)) + 8, 11) +
           0.4 * fractal3(x * 0.7, y, z, 80, seed) +
           0.3 * bell(hypot((x + a * 0.3) * 0.5, y - 14), 30) +
           0.06 * noise2(x, y, 4));
-      material(surface, 0xfce49c, 0.9, 0.12, 0.85);
-      mix(surface, 0xf0b038, smoothstep(0.1, 0.55, heat));
+      material(surface, 0xfceab0, 0.85, 0.12, 0.85);
+      mix(surface, 0xf2bc48, smoothstep(0.1, 0.55, heat));
       mix(surface, 0xa85414, smoothstep(0.45, 1.05, heat));
-      mix(surface, 0x9c8424, 0.9 * smoothstep(-7, -4, back(x, y)));
+      mix(surface, 0x98922a, 0.95 * smoothstep(-9, -5.5, back(x, y)));
     },
   };
 };

@@ -8,9 +8,9 @@ import { mushroomSlice } from './mushroom';
 
 /** Seared chestnut brown and glazed with vinegar. */
 const BROWNED: Flesh = {
-  colors: [0xe8bc74, 0xc88c44],
+  colors: [0xdcb070, 0xb07838],
   skin: 0x6e3a18,
-  roast: 0.7,
+  roast: 0.78,
   gloss: 0.85,
   glow: 0.4,
 };
@@ -37,7 +37,7 @@ const quarter: Solid = (random) => {
         y,
         z,
         surface,
-        smoothstep(-7, -2, cap(x, y, z)) * smoothstep(0, 4, stem(x, y, z)),
+        smoothstep(-11, -2, cap(x, y, z)) * smoothstep(0, 4, stem(x, y, z)),
         bell(x, 8) * 0.4,
       );
       mix(surface, 0x38200f, 0.85 * smoothstep(r * 0.16, r * 0.08, gills));

@@ -12,7 +12,7 @@ export function withChia(paint: Paint, share: number): Paint {
     const nearTop = id / share;
     const gel = smoothstep(0.6, 0.1, distance);
     stain(surface, 0xdcccb0, 0.8 * gel);
-    mix(surface, 0x4c3e32, (0.25 + 0.72 * nearTop) * smoothstep(0.3, 0.17, distance));
-    surface.bump += 1.5 * gel * nearTop;
+    mix(surface, 0x54463a, (0.3 + 0.62 * nearTop) * smoothstep(0.3, 0.17, distance));
+    surface.bump += 1.9 * gel * nearTop;
   };
 }
