@@ -20,7 +20,7 @@ import { bowl } from '../vessels/bowl';
 const center: Point = [505, 512];
 const vessel = bowl(center, 440, 'slate', { height: 78, well: 0.55 });
 const risotto = ragged(disc(center, 358), 14, 130);
-const peaCream = sauce(0xb4b850, 0x8ca43c, { texture: 0.25 });
+const peaCream = sauce(0xacb848, 0x749830, { texture: 0.25 });
 
 export default {
   ground: 'lilac',
@@ -28,7 +28,7 @@ export default {
   vessel,
   food: {
     risotto: [
-      mound(peaCream, risotto, { thickness: 8, dome: 52, lumps: 13, lumpSize: 130 }),
+      mound(peaCream, risotto, { thickness: 8, dome: 72, lumps: 18, lumpSize: 130 }),
       scatter(tinted(pearlBarley, 0xfcf4cc), inset(risotto, 14), 1400, {
         tumble: 0.5,
         sink: 5,
@@ -36,9 +36,10 @@ export default {
         evenness: 3,
       }),
       coat(peaCream, inset(risotto, -10), { level: -0.6, film: 0.4 }),
-      scatter(tinted(pea, 0xe8ecc0), inset(risotto, 30), 96, {
+      scatter(tinted(pea, 0xe8ecc0), inset(risotto, 30), 135, {
         evenness: 2,
-        sink: 13,
+        focus: 0.62,
+        sink: 10,
         contact: 0.4,
       }),
       coat(peaCream, risotto, { level: -1, film: 0 }),
@@ -49,7 +50,7 @@ export default {
       scatter(tinted(resized(goatCheese, 1.5), 0xfffaec), disc(center, 215), 20, {
         evenness: 4,
         tumble: 0.5,
-        sink: 5,
+        sink: 2,
         focus: 0.7,
       }),
       scatter(resized(goatCheese, 0.5), disc(center, 240), 50, { tumble: 0.5 }),

@@ -23,7 +23,7 @@ import { bowl } from '../vessels/bowl';
 const center: Point = [530, 512];
 const vessel = bowl(center, 440, 'cream', { height: 70, well: 0.62 });
 const tornBasil = flake(0x34681e, 0x5a9230, 14, 34);
-const ladleful = ragged(disc(center, 170), 110, 120);
+const ladleful = ragged(disc(center, 215), 100, 120);
 const spoonfuls = [
   polar(center, 170, -50),
   polar(center, 235, 20),
@@ -48,14 +48,14 @@ export default {
       slump(vessel.inside, 90, 0.55),
     ],
     sauce: [
-      coat(tomatoSauce, ladleful, { level: 1, film: 0.5, spread: 9 }),
+      coat(tomatoSauce, ladleful, { level: 1.5, film: 0.62, spread: 9 }),
       scatter(matte(resized(cookedTomato, 0.8)), disc(center, 270), 50, {
         sink: 10,
         contact: 0.4,
         focus: 0.8,
         evenness: 2,
       }),
-      scatter(tinted(redLentil, 0xf8b888), ladleful, 130, { sink: 3, contact: 0.4 }),
+      scatter(tinted(redLentil, 0xf8b888), ladleful, 190, { sink: 3, contact: 0.4 }),
       coat(tomatoSauce, ladleful, { film: 0.35 }),
       scatter(friedEggplant, betweenSpoonfuls, 22, {
         evenness: 14,

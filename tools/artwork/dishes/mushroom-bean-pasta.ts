@@ -21,7 +21,7 @@ const vessel = bowl(center, 432, 'forest');
 const goldenPenne = tinted(penne, 0xfff0d0);
 const wiltedKale = tinted(kale, 0xf4e8b8);
 const searedMushroom = matte(tinted(resized(mushroomSlice, 1.1), 0xf4dcb0));
-const beanCream = sauce(0xf4e6c4, 0xe6cea0, { texture: 0.2 });
+const beanCream = sauce(0xfaefd0, 0xf0dcac, { texture: 0.2 });
 
 export default {
   ground: 'terracotta',
@@ -37,14 +37,13 @@ export default {
       scatter(goldenPenne, disc(center, 305), 36, { evenness: 12, settle: 8, sink: 12 }),
       slump(vessel.inside, 96, 0.6),
       scatter(whiteBean, disc(center, 315), 22, { evenness: 6, settle: 5, sink: 8 }),
-      coat(beanCream, ragged(disc(center, 320), 50), { level: -1, film: 0.06 }),
+      coat(beanCream, ragged(disc(center, 320), 50), { level: 1, film: 0.14, spread: 9 }),
     ],
     toppings: [
-      scatter(wiltedKale, disc(center, 305), 17, { evenness: 10, sink: 3, contact: 0.7 }),
-      scatter(searedMushroom, disc(center, 310), 12, { evenness: 10, sink: 4, tumble: 0.5 }),
+      scatter(wiltedKale, disc(center, 305), 20, { evenness: 14, sink: 0, contact: 0.85 }),
       scatter(goldenPenne, disc(center, 270), 11, { evenness: 12, settle: 8, sink: 14 }),
-      scatter(whiteBean, disc(center, 300), 12, { evenness: 6, settle: 5, sink: 8 }),
-      scatter(searedMushroom, disc(center, 275), 11, {
+      scatter(whiteBean, disc(center, 300), 9, { evenness: 6, settle: 5, sink: 10 }),
+      scatter(searedMushroom, disc(center, 295), 14, {
         evenness: 22,
         sink: 3,
         tumble: 0.4,

@@ -14,7 +14,7 @@ import { pool } from '../layers/masses';
 import { place, resized, scatter, tinted } from '../layers/pieces';
 import { tideLine } from '../layers/sauces';
 import { zigzag } from '../layout/paths';
-import { disc, ragged, without } from '../layout/regions';
+import { disc, inset, ragged, without } from '../layout/regions';
 import { fork } from '../props/cutlery';
 import { sideDish } from '../props/side-dish';
 import { polar, type Point } from '../renderer/math';
@@ -66,7 +66,7 @@ export default {
         tumble: 0.15,
       }),
       place(roastedCauliflower, florets, { sink: 6, contact: 0.7, tumble: 0.2, follow: 0.1 }),
-      scatter(roastedChickpea, betweenFlorets(305, 80), 50, {
+      scatter(roastedChickpea, betweenFlorets(310, 86), 42, {
         tumble: 1.5,
         evenness: 2,
         settle: 8,
@@ -79,9 +79,10 @@ export default {
     ],
   },
   props: [
-    sideDish([945, 80], 118, 'slate', (_middle, inside) => [
+    sideDish([945, 80], 118, 'slate', (middle, inside) => [
       pool(tahini, inside, { level: 52, lumps: 1.5 }),
       tideLine(0xd8bc88, inside),
+      scatter(choppedParsley, inset(middle, 20), 16),
     ]),
     fork([85, 790], 56),
   ],
