@@ -32,8 +32,8 @@ const triangles: [at: Point, turn: number][] = [
 const cutSideUp = { tumble: 0.04, follow: 0, z: 122 };
 
 export default {
-  ground: 'terracotta',
-  cloth: linen([80, 880], -45, { color: 'flax', stripe: 'navy' }),
+  ground: 'denim',
+  cloth: linen([80, 880], -45, { stripe: 'rust' }),
   vessel,
   food: {
     rice: [

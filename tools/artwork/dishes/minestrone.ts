@@ -1,8 +1,8 @@
 import type { Dish } from '../dish';
 import { dicedCarrot } from '../foods/carrot';
 import { slicedCelery } from '../foods/celery';
+import { gratedLemon } from '../foods/grated-zest';
 import { kale } from '../foods/kale';
-import { lemonZest } from '../foods/lemon';
 import { choppedParsley } from '../foods/parsley';
 import { penne } from '../foods/penne';
 import { cookedTomato } from '../foods/tomato';
@@ -24,6 +24,7 @@ const vessel = pot(center, 425, 'cobalt', -32);
 const broth = sauce(0xac3814, 0xc45a1c, { edge: 0x982c0e, gloss: 0.9, texture: 0.15 });
 const crowd = disc(center, 358);
 const brothStain = 0xffefcc;
+
 const afloat = { z: 88, tumble: 0.5, follow: 0, evenness: 6 };
 
 export default {
@@ -51,14 +52,14 @@ export default {
     ],
     garnish: [
       scatter(choppedParsley, oval([530, 500], [120, 85], -30), 260, { focus: 1, tumble: 0.5 }),
-      scatter(resized(lemonZest, 0.6), disc([520, 500], 55), 12),
+      scatter(gratedLemon, disc([520, 500], 60), 40),
       scatter(choppedParsley, crowd, 70),
     ],
   },
   props: [
     sideDish([85, 90], 112, 'cream', (middle) => [
       bed(choppedParsley, middle, { color: 0x3c5c1c, count: 420, dome: 12 }),
-      scatter(resized(lemonZest, 0.6), inset(middle, 12), 26),
+      scatter(gratedLemon, inset(middle, 8), 60),
     ]),
   ],
 } satisfies Dish;

@@ -41,7 +41,7 @@ export default {
         sink: -4,
         contact: 0.85,
       }),
-      scatter(snapPea, inset(salad, 20), 7, { ...tuckedIn, contact: 0.85 }),
+      scatter(snapPea, inset(salad, 20), 7, { ...tuckedIn, contact: 0.95 }),
       scatter(edamame, inset(salad, -30), 40, { evenness: 3, settle: 8, sink: 10 }),
     ],
     garnish: [

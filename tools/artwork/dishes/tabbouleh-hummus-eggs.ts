@@ -3,13 +3,13 @@ import { boiledEggHalf } from '../foods/boiled-egg';
 import { bulgur } from '../foods/bulgur';
 import { dicedCucumber } from '../foods/cucumber';
 import { hummusSwoop } from '../foods/hummus';
-import { choppedMint, mint } from '../foods/mint';
+import { choppedMint } from '../foods/mint';
 import { paprikaSpeck } from '../foods/paprika-speck';
 import { choppedParsley } from '../foods/parsley';
 import { scallion } from '../foods/scallion';
 import { dicedTomato } from '../foods/tomato';
 import { bed } from '../layers/bed';
-import { mixture, place, resized, scatter } from '../layers/pieces';
+import { mixture, place, resized, scatter, tinted } from '../layers/pieces';
 import { disc, inset, oval, ragged, within } from '../layout/regions';
 import { fork } from '../props/cutlery';
 import { linen } from '../props/linen';
@@ -21,15 +21,11 @@ const vessel = plate(center, 448, 'sky');
 const swoop: Point = [675, 385];
 const tabbouleh = within(ragged(oval([345, 470], [345, 222], 108), 16), disc(center, 385));
 const herbs = mixture([resized(choppedParsley, 1.5), 3], [resized(choppedMint, 1.3), 2]);
-const fineBulgur = resized(bulgur, 0.85);
+const fineBulgur = tinted(resized(bulgur, 0.8), 0xfcecc0);
 const paprikaPinches: Point[] = [
   [750, 300],
   [790, 400],
   [670, 260],
-  [790, 610],
-  [700, 760],
-  [510, 815],
-  [575, 620],
 ];
 const foldedIn = { evenness: 5, tumble: 1, sink: 10, contact: 0.5 };
 const cutSideUp = { tumble: 0.06, follow: 0, z: 82 };
@@ -58,10 +54,9 @@ export default {
       place(boiledEggHalf, [[575, 630]], { ...cutSideUp, turn: -125, z: 92 }),
     ],
     garnish: [
+      scatter(paprikaSpeck, oval([645, 705], [215, 95], -35), 330),
       ...paprikaPinches.map((at) => scatter(paprikaSpeck, disc(at, 58), 170, { focus: 0.8 })),
       scatter(choppedParsley, disc([650, 540], 240), 40),
-      place(mint, [[315, 420]], { turn: 215 }),
-      place(mint, [[395, 425]], { turn: -30 }),
     ],
   },
   props: [fork([75, 840], 52)],

@@ -56,8 +56,8 @@ export const bokChoyHalf: Solid = (random) => {
       0.15 * noise2(x * 0.1, y, 4, seed) + smoothstep(0, 60, x) * 0.9 * noise2(x, y, 15, seed),
     paint(x, y, z, surface) {
       if (x > -50 && leaves(x, y, z) < stalks(x, y, z)) {
-        material(surface, 0x224a18, 0.7, 0.16, 0.35);
-        mix(surface, 0x4c8028, 0.4 + 0.5 * fractal2(x, y, 60, seed));
+        material(surface, 0x2a4e18, 0.5, 0.2, 0.35);
+        mix(surface, 0x5c862c, 0.4 + 0.5 * fractal2(x, y, 60, seed));
         return mix(surface, 0x9cc064, 0.5 * veins(x, y) * smoothstep(210, 60, x));
       }
       const crown = stalkCrown(x, y);

@@ -26,7 +26,7 @@ export const snapPea: Solid = (random) => {
     shape(x, y, z) {
       const whole = pod(x, y, z);
       if (!isOpen) return 0.7 * (whole - 0.8 * cos((x / PEA_SPACING) * TAU));
-      return 0.7 * min(smoothMax(abs(whole + 3) - 3, z - 5, 2), peas(x, y, z));
+      return 0.7 * min(smoothMax(whole, z - 5 + 5 * smoothstep(-5, -12, whole), 2), peas(x, y, z));
     },
     paint(x, y, z, surface) {
       if (isOpen && peas(x, y, z) < 0.5) return material(surface, 0x9cc444, 0.7, 0.2, 0.6);
