@@ -6,6 +6,7 @@ import { heapedYogurt } from '../foods/thick-yogurt';
 import { pool } from '../layers/masses';
 import { heap, scatter } from '../layers/pieces';
 import { joined, puddle, spilled } from '../layers/puddle';
+import { coat } from '../layers/sauces';
 import { inset, oval } from '../layout/regions';
 import { fork } from '../props/cutlery';
 import { linen } from '../props/linen';
@@ -44,6 +45,7 @@ export default {
         sink: 8,
         settle: 6,
       }),
+      coat(berryJuice, inset(compote, 8), { level: 0.1, film: 0.22 }),
     ],
   },
   props: [

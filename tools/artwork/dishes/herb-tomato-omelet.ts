@@ -1,10 +1,11 @@
 import type { Dish } from '../dish';
 import { basil } from '../foods/basil';
 import { blackPepper } from '../foods/black-pepper';
-import { breadSlice, toast } from '../foods/bread';
+import { toast } from '../foods/bread';
 import { burstTomato, tomatoJuice } from '../foods/burst-tomato';
 import { halfMoon, omelet } from '../foods/omelet';
 import { choppedParsley } from '../foods/parsley';
+import { sandwichSlice } from '../foods/sandwich-bread';
 import { slab } from '../layers/masses';
 import { place, resized, scatter } from '../layers/pieces';
 import { puddle, spilled } from '../layers/puddle';
@@ -30,7 +31,7 @@ export default {
   cloth: linen([900, 860], 40, { stripe: 'rust' }),
   vessel: plate([512, 508], 445, 'forest'),
   food: {
-    toast: [toast(breadSlice([305, 375], [255, 128], -62)), brown(disc([305, 375], 300), 0.55)],
+    toast: [toast(sandwichSlice([385, 335], 168, -10)), brown(disc([385, 335], 260), 0.55)],
     omelet: [
       slab(omelet, lower, { base: FLOOR, thickness: 34 }),
       puddle(tomatoJuice, spilled(oval(onOmelet(0, 270), [200, 46], turn), 14)),

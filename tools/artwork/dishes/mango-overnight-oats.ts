@@ -17,8 +17,8 @@ import { jar } from '../vessels/jar';
 
 const center: Point = [480, 525];
 const vessel = jar(center, 410);
-const cream = withChia(sauce(0xfcf2da, 0xf4e2b8), 0.25);
-const fruit = oval([545, 490], [250, 190], 60);
+const cream = withChia(sauce(0xfef6e2, 0xf8eac8), 0.25);
+const fruit = oval([545, 490], [268, 200], 60);
 
 export default {
   ground: 'lilac',
@@ -39,7 +39,7 @@ export default {
       ),
       scatter(chiaSeed, inset(vessel.inside, 16), 90),
     ],
-    mango: [heap(mangoCube, fruit, [46, 16], { tumble: 0.4, sink: 10 })],
+    mango: [heap(mangoCube, fruit, [52, 16], { tumble: 0.4, sink: 10 })],
     garnish: [
       scatter(
         slicedAlmond,

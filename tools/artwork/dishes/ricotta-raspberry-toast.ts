@@ -9,7 +9,6 @@ import { mound } from '../layers/masses';
 import { heap, place, resized, scatter } from '../layers/pieces';
 import { spilled } from '../layers/puddle';
 import { swooped } from '../layers/spoon-marks';
-import { bleed } from '../layers/stains';
 import { inset, oval, ragged } from '../layout/regions';
 import { linen } from '../props/linen';
 import { sideDish } from '../props/side-dish';
@@ -21,7 +20,7 @@ const toasts = [
   { at: [470, 672] as Point, turn: 19, jamEnd: 1 },
 ].map(({ at, turn, jamEnd }) => ({
   slice: breadSlice(at, [335, 160], turn),
-  jam: spilled(oval(frame(at, turn)(85 * jamEnd, 20), [178, 98], turn), 12),
+  jam: spilled(oval(frame(at, turn)(85 * jamEnd, 20), [172, 90], turn), 12),
   berries: oval(frame(at, turn)(-125 * jamEnd, 20), [125, 78], turn),
 }));
 
@@ -36,7 +35,6 @@ export default {
       scatter(gratedLemon, inset(slice, 45), 130),
     ]),
     jam: toasts.flatMap(({ jam }) => [
-      bleed(0xfcb4c4, jam.center, 215),
       mound(withChia(raspberryJam, 0.3), jam, { thickness: 12 }),
       scatter(resized(raspberry, 0.8), inset(jam, 34), 5, { evenness: 14, tumble: 1, sink: 24 }),
       scatter(crushedRaspberry, inset(jam, 8), 50, { sink: 8 }),

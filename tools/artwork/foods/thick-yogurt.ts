@@ -5,7 +5,7 @@ import type { Point } from '../renderer/math';
 import { yogurt } from './yogurt';
 
 /** Strained yogurt, stiff enough to keep the marks of the spoon. */
-export const thickYogurt = swooped(yogurt, 13, 95);
+const thickYogurt = swooped(yogurt, 13, 95);
 
 export const heapedYogurt = (at: Point, radius: number) =>
   mound(thickYogurt, ragged(disc(at, radius), 12, radius * 2.4), {
