@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppInFront } from './useAppInFront';
 import { usePermission } from './usePermission';
 import { useServices } from '../context/ServicesContext';
+import { useStore } from '../context/StoreContext';
 import { createSchedule } from '../services/notificationSchedule';
 import { showToast } from '../services/toast';
 
@@ -18,9 +19,10 @@ interface Family<Message> {
 export function useSchedule<Message extends { id: string }>(family: Family<Message>) {
   const { prefix, messages, send, failure } = family;
   const { notifications } = useServices();
+  const { isLoaded } = useStore();
   const permission = usePermission();
   const inFront = useAppInFront();
-  const [align] = useState(() => createSchedule(notifications, prefix, send));
+  const [align] = useState(() => createSchedule(notifications, prefix, send, isLoaded));
 
   const alignNow = useEffectEvent(() =>
     align(permission === 'granted' ? messages : []).catch(() => showToast(failure)),

@@ -5,7 +5,7 @@ import {
   useLinkTo,
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { linksFor } from './links';
@@ -14,6 +14,7 @@ import { StorageNotice } from '../components/StorageNotice';
 import { ToastHost } from '../components/ToastHost';
 import { useCookbook } from '../context/CookbookContext';
 import { useServices } from '../context/ServicesContext';
+import { useStore } from '../context/StoreContext';
 import { useColors, useScheme } from '../hooks/useTheme';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { CrashPage } from '../screens/crash/CrashPage';
@@ -30,8 +31,12 @@ interface RootNavigatorProps {
 function Background() {
   const { notifications } = useServices();
   const linkTo = useLinkTo();
+  const { preferences } = useStore();
+  const open = useEffectEvent((link: string) => {
+    if (preferences.get().noticeAcceptedAt) linkTo(link);
+  });
   useUpkeep();
-  useEffect(() => notifications.onOpen(linkTo), [notifications, linkTo]);
+  useEffect(() => notifications.onOpen((link) => open(link)), [notifications]);
   return <ToastHost />;
 }
 

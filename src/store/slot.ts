@@ -16,6 +16,8 @@ export interface Slot<T> extends Observable<T> {
   clear: () => void;
   /** Reads the key, unless it has been read already. */
   load: () => Promise<void>;
+  /** False while the stored value could not be read or understood. */
+  isLoaded: () => boolean;
   /** Resolves to whether every change so far is on disk. */
   flush: () => Promise<boolean>;
 }
@@ -75,6 +77,7 @@ export function createSlot<T>(
     subscribe,
     update,
     load,
+    isLoaded: () => !heldBack,
     clear: () => update(() => type.empty),
     flush: async () => !heldBack && saver.flush(),
   };

@@ -16,6 +16,7 @@ export type Slots = { [Name in RecordName]: Slot<Records[Name]> };
 export interface Store extends Slots {
   problems: Observable<readonly Problem[]>;
   dismissProblems: () => void;
+  isLoaded: () => boolean;
   /** Reads what could not be read, and writes what could not be written. */
   retry: () => Promise<void>;
   resetProgress: () => void;
@@ -58,6 +59,7 @@ export async function openStore(storage: StorageService, firstUnits: UnitSystem)
     endIdleCooking,
     problems,
     dismissProblems: () => problems.set([]),
+    isLoaded: () => Object.values(slots).every(({ isLoaded }) => isLoaded()),
     async retry() {
       await Promise.all(Object.values(slots).map(({ load, flush }) => load().then(flush)));
     },

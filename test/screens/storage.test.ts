@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import version1 from '../fixtures/stored-v1.json';
-import { check, choice, MINUTE } from '../support/fixtures';
+import { check, choice, MINUTE, reminder } from '../support/fixtures';
 import {
   buyer,
   control,
@@ -105,6 +105,19 @@ describe('Try again', () => {
     expect(control('Lunch cooked', 'checkbox')).toBeChecked();
   });
 });
+
+test.each(['reminders', 'entitlement'])(
+  'reminders still ring when the %s key cannot be read',
+  async (name) => {
+    const phone = createPhone({ disk: buyer({ reminders: [reminder('Dinner')] }) });
+    phone.notifications.setPermission('granted');
+    await phone.launch();
+    phone.forceQuit();
+    breakStorage(phone.storage, 'read', new RegExp(name));
+    await phone.launch();
+    expect([...phone.notifications.scheduled.values()]).toMatchObject([{ title: 'Dinner' }]);
+  },
+);
 
 test('everything that version 1 stored is on screen', async () => {
   jest.setSystemTime(version1[keyOf('cooking')].data[0].timers[0].endsAt - 8 * MINUTE);
