@@ -52,6 +52,8 @@ export const ingredientSchema = z
     /** What a step calls it when it gives no amount: "rice" for "basmati rice". */
     shortName: text.optional(),
     aliases: texts,
+    /** A wider word that search finds it by: "cheese" for feta. */
+    kind: text.optional(),
     aisle: z.enum(AISLES),
     baseUnit: z.enum(BASE_UNITS),
     /** The word for one piece where the name is not countable: "slice" for bread. */

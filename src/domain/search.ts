@@ -23,8 +23,8 @@ const FILLERS = ['a', 'and', 'in', 'of', 'on', 'recipe', 'recipes', 'the', 'with
  * The words that name an ingredient, and those of them that name it `alone`. A word from a title
  * that only qualifies one of its other names does not: "salad" means a dish, not "salad onions".
  */
-function namesOf({ name, plural = '', aliases }: Ingredient, titleWords: Set<string>) {
-  const own = wordsOf(`${name} ${plural}`);
+function namesOf({ name, plural = '', kind = '', aliases }: Ingredient, titleWords: Set<string>) {
+  const own = wordsOf(`${name} ${plural} ${kind}`);
   const others = aliases.map(wordsOf);
   const telling = others.flatMap((words) =>
     words.filter((word) => word === words.at(-1) || !titleWords.has(word)),

@@ -71,6 +71,11 @@ describe('words', () => {
     expect(found('sweet potato')).toEqual(cookedWith('sweet-potato'));
   });
 
+  test('a kind of food finds every food of that kind', () => {
+    expect(found('berries')).toEqual(expect.arrayContaining(cookedWith('blueberries')));
+    expect(found('nuts')).toEqual(expect.arrayContaining(cookedWith('walnuts')));
+  });
+
   test('a row found by an ingredient says which', () => {
     const [first] = search('garbanzo');
     expect(first.through.map(({ id }) => id)).toEqual(['chickpeas']);

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LibraryHeader } from './LibraryHeader';
@@ -22,9 +22,8 @@ export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) 
     if (params?.show === 'saved') setFilters({ ...NO_FILTERS, savedOnly: true });
   }
 
-  // The field shows a keystroke first, and the rows follow it.
-  const listed = useDeferredValue(filters);
-  const found = useLibrary(listed);
+  // Not deferred: FlashList takes in new data while it renders, and crashes if that is interrupted.
+  const found = useLibrary(filters);
   const { roomy } = useLayout();
   const inset = useColumnInset(roomy);
   const list = useRef<FlashListRef<Found>>(null);
@@ -37,7 +36,6 @@ export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) 
         data={found}
         numColumns={roomy ? 2 : 1}
         keyExtractor={({ entry }) => entry.recipe.id}
-        getItemType={({ entry }) => (entry.locked ? 'locked' : 'open')}
         renderItem={({ item }) => <LibraryRow entry={item.entry} through={item.through} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -53,7 +51,7 @@ export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) 
         }
         ListEmptyComponent={
           <View style={styles.block}>
-            <NoRecipes filters={listed} onChange={setFilters} />
+            <NoRecipes filters={filters} onChange={setFilters} />
           </View>
         }
       />
