@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 
-import { scenarioFrom } from './scenario';
 import { deviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
 import { browserSharing, createBrowserDisplay } from '../test/stand-ins/browser';
 import { BrowserDateTimeField } from '../test/stand-ins/BrowserDateTimeField';
 import { createFakeNotifications } from '../test/stand-ins/notifications';
 import { createFakePurchases } from '../test/stand-ins/purchases';
+import { scenarioFrom } from './scenario';
 
 /** The real services, with stand-ins for the store, notifications and what a browser lacks. */
 export function devServices(): Services {

@@ -1,8 +1,8 @@
 // Prints the plan's nutrition per person and day, as the Markdown table of docs/content.md.
+import type { Nutrient } from '../src/domain/nutrition';
 import { cookbook } from './cookbook';
 import { markdownTable } from './markdownTable';
 import { dailyMean, dayTotal } from './planFigures';
-import type { Nutrient } from '../src/domain/nutrition';
 
 const COLUMNS: readonly { heading: string; nutrient: Nutrient; decimals: number }[] = [
   { heading: 'Energy, kcal', nutrient: 'energyKcal100g', decimals: 0 },

@@ -1,10 +1,10 @@
-import { type Glyph, Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
 import type { ColorRole } from '../constants/colors';
 import { corners, MAIN_BUTTON_HEIGHT, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { themedStyles } from '../hooks/useTheme';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type Kind = 'main' | 'outline' | 'danger';
 

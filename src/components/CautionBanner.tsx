@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { Banner } from './Note';
 import type { Cautions } from '../domain/cautions';
+import { Banner } from './Note';
 
 export function CautionBanner({ cautions }: { cautions: Cautions }) {
   const { contains, notes } = cautions;

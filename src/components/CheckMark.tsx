@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
 import { themedStyles } from '../hooks/useTheme';
+import { Icon } from './Icon';
 
 export type Checked = boolean | 'mixed';
 

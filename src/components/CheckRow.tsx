@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { space } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import { useServices } from '../context/ServicesContext';
 import { type Checked, CheckMark } from './CheckMark';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { space } from '../constants/layout';
-import { useLayout } from '../context/LayoutContext';
-import { useServices } from '../context/ServicesContext';
 
 interface CheckRowProps {
   /** All that a screen reader says for the row, before its state. */

@@ -1,9 +1,9 @@
+import { corners, space } from '../constants/layout';
+import { themedStyles } from '../hooks/useTheme';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { corners, space } from '../constants/layout';
-import { themedStyles } from '../hooks/useTheme';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
+import { corners, space } from '../constants/layout';
+import { themedStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { corners, space } from '../constants/layout';
-import { themedStyles } from '../hooks/useTheme';
 
 interface ChoiceRowProps {
   title: string;

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Stack } from './Stack';
 import type { space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
+import { Stack } from './Stack';
 
 /** Equal columns where the window has room for them, and one above the other elsewhere. */
 export function Columns({ gap, children }: { gap: keyof typeof space; children: ReactNode }) {

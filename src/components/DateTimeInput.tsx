@@ -1,15 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { useServices } from '../context/ServicesContext';
 import { useScheme } from '../hooks/useTheme';
 import type { DateTimeFieldProps } from '../services/dateTimeField';
 import { showToast } from '../services/toast';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface DateTimeInputProps extends Pick<
   DateTimeFieldProps,

@@ -1,13 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { corners } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import { themedStyles } from '../hooks/useTheme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { Heading, Text } from './Text';
-import { corners } from '../constants/layout';
-import { useLayout } from '../context/LayoutContext';
-import { themedStyles } from '../hooks/useTheme';
 
 interface DialogProps {
   title: string;

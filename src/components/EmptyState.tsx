@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { corners } from '../constants/layout';
+import { themedStyles } from '../hooks/useTheme';
 import { type Glyph, Icon } from './Icon';
 import { Stack } from './Stack';
 import { Heading, Text } from './Text';
-import { corners } from '../constants/layout';
-import { themedStyles } from '../hooks/useTheme';
 
 interface EmptyStateProps {
   glyph: Glyph;

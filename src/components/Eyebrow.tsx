@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { themedStyles } from '../hooks/useTheme';
 import { Row, Stack } from './Stack';
 import { Heading, Text } from './Text';
-import { themedStyles } from '../hooks/useTheme';
 
 /** A small label behind an ochre dot. */
 export function Eyebrow({ label, heading }: { label: string; heading?: boolean }) {

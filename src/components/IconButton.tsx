@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { type Glyph, Icon } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
 import type { ColorRole } from '../constants/colors';
 import { corners } from '../constants/layout';
 import { useColors } from '../hooks/useTheme';
+import { type Glyph, Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   glyph: Glyph;

@@ -1,7 +1,7 @@
+import { useServices } from '../context/ServicesContext';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { useServices } from '../context/ServicesContext';
 
 /** Shows only on phones that delay alerts until the user allows exact alarms. */
 export function LateAlertsNote() {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
+import type { ColorRole } from '../constants/colors';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Note } from './Note';
 import { Row } from './Stack';
 import { Heading, Text } from './Text';
-import type { ColorRole } from '../constants/colors';
 
 interface LockedCardProps {
   title: string;

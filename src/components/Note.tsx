@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { type Glyph, Icon } from './Icon';
-import { Strong, Text } from './Text';
 import type { ColorRole } from '../constants/colors';
 import { corners, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useTheme';
+import { type Glyph, Icon } from './Icon';
+import { Strong, Text } from './Text';
 
 interface NoteProps extends ViewProps {
   ground?: ColorRole;

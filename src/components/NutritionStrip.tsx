@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Stack } from './Stack';
-import { Text } from './Text';
 import { corners, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { decimalText } from '../domain/amountText';
 import { themedStyles } from '../hooks/useTheme';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 interface NutritionStripProps {
   kcal: number | undefined;

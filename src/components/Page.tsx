@@ -3,10 +3,10 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { space } from '../constants/layout';
 import { BackButton } from './BackButton';
 import { Column, Frame, type FrameProps, useColumnPadding, useFooterPadding } from './Frame';
 import { TimerTray } from './TimerTray';
-import { space } from '../constants/layout';
 
 interface ScrollingProps {
   /** Uses the room of a wide window instead of one column. */

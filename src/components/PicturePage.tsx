@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Frame, useColumnInset, useFooterPadding } from './Frame';
-import { Row, Stack } from './Stack';
-import { TimerChips } from './TimerTray';
 import { corners, space, TARGET, WIDE_WIDTH } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { useTimers } from '../hooks/useCooking';
 import { themedStyles } from '../hooks/useTheme';
+import { Frame, useColumnInset, useFooterPadding } from './Frame';
+import { Row, Stack } from './Stack';
+import { TimerChips } from './TimerTray';
 
 interface PicturePageProps {
   /** Fills the space that the page gives it. */

@@ -1,8 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { DishPicture } from './DishPicture';
 import { space } from '../constants/layout';
 import type { Recipe } from '../domain/content';
+import { DishPicture } from './DishPicture';
 
 interface PictureStripProps {
   recipes: readonly Recipe[];

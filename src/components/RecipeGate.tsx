@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Recipe } from '../domain/content';
+import { useIsLocked } from '../hooks/useAccess';
 import { BackButton } from './BackButton';
 import { DishPicture } from './DishPicture';
 import { LockedCard } from './LockedCard';
 import { PicturePage } from './PicturePage';
 import { Heading } from './Text';
-import type { Recipe } from '../domain/content';
-import { useIsLocked } from '../hooks/useAccess';
 
 /** Shows only a locked recipe's title and picture, and the way to unlock it. */
 export function RecipeGate({ recipe, children }: { recipe: Recipe; children: ReactNode }) {

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
+import { space, TARGET } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import type { Recipe } from '../domain/content';
 import { Thumbnail } from './DishPicture';
 import { type Glyph, Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { space, TARGET } from '../constants/layout';
-import { useLayout } from '../context/LayoutContext';
-import type { Recipe } from '../domain/content';
 
 interface RecipeLinkProps {
   recipe: Recipe;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { Dialog } from './Dialog';
 import { useStore } from '../context/StoreContext';
 import { dateText } from '../domain/calendar';
 import { useToday } from '../hooks/useClock';
 import { usePreference, useSetPreferences } from '../hooks/usePreference';
 import { useSwaps } from '../hooks/useSwaps';
 import { hideToast, showToast } from '../services/toast';
+import { Dialog } from './Dialog';
 
 const WHAT_GOES =
   'This clears your cooked meals, completed days, shopping checks and swaps. Saved recipes, reminders, settings and your purchase stay.';

@@ -1,10 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 
-import { IconButton, type IconButtonProps } from './IconButton';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
 import type { Recipe } from '../domain/content';
 import { useSelected } from '../hooks/useRecords';
+import { IconButton, type IconButtonProps } from './IconButton';
 
 interface SaveButtonProps extends Pick<IconButtonProps, 'disc' | 'style'> {
   recipe: Recipe;

@@ -2,14 +2,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { AccessibilityInfo } from 'react-native';
 
-import { IconButton } from './IconButton';
-import { Row } from './Stack';
-import { Text } from './Text';
 import { corners } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { MAX_SERVINGS, MIN_SERVINGS } from '../domain/amounts';
 import { counted } from '../domain/words';
 import { themedStyles } from '../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 interface ServingsStepperProps {
   servings: number;

@@ -10,15 +10,15 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { COLUMN_WIDTH, corners, MOTION_MS, space } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
+import { themedStyles } from '../hooks/useTheme';
 import { Button } from './Button';
 import { Eyebrow } from './Eyebrow';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
-import { COLUMN_WIDTH, corners, MOTION_MS, space } from '../constants/layout';
-import { useLayout } from '../context/LayoutContext';
-import { themedStyles } from '../hooks/useTheme';
 
 interface SheetProps {
   eyebrow: string;

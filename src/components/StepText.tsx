@@ -1,5 +1,5 @@
-import { Strong, Text, type TextProps } from './Text';
 import type { ResolvedStep } from '../domain/resolveRecipe';
+import { Strong, Text, type TextProps } from './Text';
 
 /** A step with its amounts in bold. */
 export function StepText({ step, size }: { step: ResolvedStep; size?: TextProps['size'] }) {

@@ -3,9 +3,6 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from './Button';
-import { Banner } from './Note';
-import { Row, Stack } from './Stack';
 import { COLUMN_WIDTH } from '../constants/layout';
 import { useStore } from '../context/StoreContext';
 import { listed } from '../domain/words';
@@ -13,6 +10,9 @@ import { themedStyles } from '../hooks/useTheme';
 import { showToast } from '../services/toast';
 import type { Fault } from '../store/slot';
 import type { Problem } from '../store/store';
+import { Button } from './Button';
+import { Banner } from './Note';
+import { Row, Stack } from './Stack';
 
 const EXPLANATIONS: Record<Fault, (what: string) => string> = {
   unreadable: (what) =>

@@ -1,12 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { Row } from './Stack';
-import { Text } from './Text';
 import { corners, space } from '../constants/layout';
 import { fontFamily, typeScale } from '../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles, useColors, useScheme } from '../hooks/useTheme';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

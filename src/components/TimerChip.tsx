@@ -5,16 +5,16 @@ import TimerGlyph from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { TimerDigits } from './TimerDigits';
-import { Touchable } from './Touchable';
 import { corners } from '../constants/layout';
 import { hasFinished } from '../domain/timers';
 import { useTimerReading } from '../hooks/useClock';
 import { type DishTimer, useCookingActions } from '../hooks/useCooking';
 import { themedStyles } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TimerDigits } from './TimerDigits';
+import { Touchable } from './Touchable';
 
 /** A timer seen from away from its step. Tapping it opens that step. */
 export function TimerChip({ recipe, timer }: Omit<DishTimer, 'key'>) {

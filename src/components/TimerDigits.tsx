@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type TextProps } from './Text';
 import { typeScale, type TypeSize } from '../constants/typography';
 import { useLayout } from '../context/LayoutContext';
 import type { Timer } from '../domain/records';
 import { timerText } from '../domain/timers';
 import { useTimerReading } from '../hooks/useClock';
+import { Text, type TextProps } from './Text';
 
 interface TimerDigitsProps extends Pick<TextProps, 'face' | 'tone'> {
   timer: Timer;

@@ -1,9 +1,9 @@
 import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useColumnPadding } from './Frame';
-import { TimerChip } from './TimerChip';
 import { space } from '../constants/layout';
 import { type DishTimer, useTimers } from '../hooks/useCooking';
+import { useColumnPadding } from './Frame';
+import { TimerChip } from './TimerChip';
 
 interface TimerChipsProps {
   timers: readonly DishTimer[];

@@ -1,7 +1,7 @@
+import type { ColorRole } from '../constants/colors';
 import { Section } from './Eyebrow';
 import { Note } from './Note';
 import { Text } from './Text';
-import type { ColorRole } from '../constants/colors';
 
 interface TitledNoteProps {
   title: string;

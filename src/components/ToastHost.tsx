@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { Column } from './Frame';
-import { Text } from './Text';
-import { TextLink } from './TextLink';
 import { corners, MOTION_MS, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles } from '../hooks/useTheme';
 import { hideToast, type ToastExtras } from '../services/toast';
+import { Column } from './Frame';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
 
 /** Clears the tab bar and pinned buttons. */
 const LIFT = 92;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import type { Cookbook } from '../domain/content';
+import type { Services } from '../services/services';
+import type { Store } from '../store/store';
 import { CookbookContext } from './CookbookContext';
 import { LayoutProvider } from './LayoutContext';
 import { PermissionProvider } from './PermissionContext';
 import { ServicesContext } from './ServicesContext';
 import { StoreContext } from './StoreContext';
 import { ThemeProvider } from './ThemeContext';
-import type { Cookbook } from '../domain/content';
-import type { Services } from '../services/services';
-import type { Store } from '../store/store';
 
 interface AppProvidersProps {
   cookbook: Cookbook;

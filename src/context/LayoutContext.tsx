@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Dimensions, useWindowDimensions } from 'react-native';
 
+import { COLUMN_WIDTH, space, WIDE_FROM } from '../constants/layout';
 import { requiredContext } from './requiredContext';
 import { useServices } from './ServicesContext';
-import { COLUMN_WIDTH, space, WIDE_FROM } from '../constants/layout';
 
 interface Layout {
   width: number;

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { requiredContext } from './requiredContext';
-import { useServices } from './ServicesContext';
 import type { NotificationService, Permission } from '../services/notifications';
 import { observable } from '../store/observable';
+import { requiredContext } from './requiredContext';
+import { useServices } from './ServicesContext';
 
 function trackPermission(notifications: NotificationService) {
   const { get, set, subscribe } = observable<Permission | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { requiredContext } from './requiredContext';
 import type { Services } from '../services/services';
+import { requiredContext } from './requiredContext';
 
 export const [ServicesContext, useServices] = requiredContext<Services>('services');

@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { palettes, type Scheme } from '../constants/colors';
 import { useServices } from './ServicesContext';
 import { useStore } from './StoreContext';
-import { palettes, type Scheme } from '../constants/colors';
 
 export const SchemeContext = createContext<Scheme>('light');
 

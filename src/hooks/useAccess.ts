@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSelected } from './useRecords';
 import { type Gated, isLocked } from '../domain/access';
+import { useSelected } from './useRecords';
 
 export function useIsLocked(): (thing: Gated) => boolean {
   const premium = useSelected('entitlement', (entitlement) => entitlement.premium);

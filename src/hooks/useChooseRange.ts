@@ -1,8 +1,8 @@
+import { useCookbook } from '../context/CookbookContext';
+import { type DayRange, gateOf } from '../domain/shopping/ranges';
 import { useGate, useIsLocked } from './useAccess';
 import { useCurrentDay } from './useCurrentDay';
 import { useSetPreferences } from './usePreference';
-import { useCookbook } from '../context/CookbookContext';
-import { type DayRange, gateOf } from '../domain/shopping/ranges';
 
 export function useIsRangeOpen(): (range: DayRange) => boolean {
   const { days } = useCookbook();

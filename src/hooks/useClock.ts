@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import { onAppStateChange } from './useAppInFront';
 import { type LocalDate, localDate } from '../domain/calendar';
 import type { Timer } from '../domain/records';
+import { onAppStateChange } from './useAppInFront';
 
 /** Calls `listener` every `periodMs`, in step with the instant `anchor`, and on return to the app. */
 export function onEvery(periodMs: number, anchor: number, listener: () => void): () => void {

@@ -1,10 +1,10 @@
-import { useIsLocked } from './useAccess';
-import { useRecords, useSelected } from './useRecords';
 import { useCookbook } from '../context/CookbookContext';
 import { useStore } from '../context/StoreContext';
 import type { Recipe } from '../domain/content';
 import { cookingOf, freshCooking, withCooking, withoutCooking, withTimer } from '../domain/cooking';
 import type { Cooking, Timer } from '../domain/records';
+import { useIsLocked } from './useAccess';
+import { useRecords, useSelected } from './useRecords';
 
 export interface DishUnderWay {
   recipe: Recipe;

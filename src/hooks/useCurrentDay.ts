@@ -1,7 +1,7 @@
+import { currentDay } from '../domain/currentDay';
 import { useToday } from './useClock';
 import { usePreference } from './usePreference';
 import { useSelected } from './useRecords';
-import { currentDay } from '../domain/currentDay';
 
 export function useCurrentDay(): number {
   const today = useToday();

@@ -1,7 +1,7 @@
-import { useSwaps } from './useSwaps';
 import { useCookbook } from '../context/CookbookContext';
 import { known, type Recipe } from '../domain/content';
 import { type ResolvedRecipe, resolveRecipe } from '../domain/resolveRecipe';
+import { useSwaps } from './useSwaps';
 
 export function useRecipe(id: string): Recipe {
   return known(useCookbook().recipes.get(id), `recipe "${id}"`);

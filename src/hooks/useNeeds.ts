@@ -1,10 +1,10 @@
-import { usePreference } from './usePreference';
-import { useSelected } from './useRecords';
-import { useSwaps } from './useSwaps';
 import { useCookbook } from '../context/CookbookContext';
 import { countChecked } from '../domain/shopping/checks';
 import { type Need, needsFor } from '../domain/shopping/needs';
 import type { DayRange } from '../domain/shopping/ranges';
+import { usePreference } from './usePreference';
+import { useSelected } from './useRecords';
+import { useSwaps } from './useSwaps';
 
 /** What the household needs for some days, after swaps. */
 export function useNeeds({ first, last }: DayRange): Need[] {

@@ -1,6 +1,6 @@
-import { useSelected } from './useRecords';
 import { useStore } from '../context/StoreContext';
 import type { Preferences } from '../domain/records';
+import { useSelected } from './useRecords';
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
   return useSelected('preferences', (preferences) => preferences[name]);

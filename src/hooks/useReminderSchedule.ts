@@ -1,11 +1,11 @@
-import { useIsLocked } from './useAccess';
-import { useRecords } from './useRecords';
-import { useSchedule } from './useSchedule';
 import { useServices } from '../context/ServicesContext';
 import { PREMIUM_TOOL } from '../domain/access';
 import type { Reminder } from '../domain/records';
 import { notificationId, REMINDER_ID_PREFIX, timeAsDate } from '../domain/reminders';
 import type { WeeklyMessage } from '../services/notifications';
+import { useIsLocked } from './useAccess';
+import { useRecords } from './useRecords';
+import { useSchedule } from './useSchedule';
 
 // These repeat every week and show on the lock screen, so they name no day or dish.
 const BY_TARGET = {

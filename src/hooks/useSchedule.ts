@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAppInFront } from './useAppInFront';
-import { usePermission } from './usePermission';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
 import { createSchedule } from '../services/notificationSchedule';
 import { showToast } from '../services/toast';
+import { useAppInFront } from './useAppInFront';
+import { usePermission } from './usePermission';
 
 interface Family<Message> {
   prefix: string;

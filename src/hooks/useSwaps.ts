@@ -1,7 +1,7 @@
-import { useIsLocked } from './useAccess';
-import { useRecords } from './useRecords';
 import { PREMIUM_TOOL } from '../domain/access';
 import type { SwapChoice } from '../domain/records';
+import { useIsLocked } from './useAccess';
+import { useRecords } from './useRecords';
 
 const NONE: readonly SwapChoice[] = [];
 

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useServices } from '../context/ServicesContext';
+import type { TimedMessage } from '../services/notifications';
 import { useAppInFront } from './useAppInFront';
 import { onEvery } from './useClock';
 import { type DishTimer, useTimers } from './useCooking';
 import { useSchedule } from './useSchedule';
-import { useServices } from '../context/ServicesContext';
-import type { TimedMessage } from '../services/notifications';
 
 const PREFIX = 'timer:';
 const CHECK_EVERY_MS = 250;

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
+import { useNotificationPermission } from '../context/PermissionContext';
+import { useStore } from '../context/StoreContext';
 import { useAppInFront } from './useAppInFront';
 import { onEveryMinute } from './useClock';
 import { useEntitlementSync } from './useEntitlement';
 import { useReminderSchedule } from './useReminderSchedule';
 import { useTimerAlerts } from './useTimerAlerts';
-import { useNotificationPermission } from '../context/PermissionContext';
-import { useStore } from '../context/StoreContext';
 
 /** The work that belongs to no screen and goes on for as long as the app runs. */
 export function useUpkeep() {

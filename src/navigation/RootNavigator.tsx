@@ -8,8 +8,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { linksFor } from './links';
-import { StackNavigator } from './StackNavigator';
 import { StorageNotice } from '../components/StorageNotice';
 import { ToastHost } from '../components/ToastHost';
 import { useCookbook } from '../context/CookbookContext';
@@ -19,6 +17,8 @@ import { useColors, useScheme } from '../hooks/useTheme';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { CrashPage } from '../screens/crash/CrashPage';
 import type { Settable } from '../store/observable';
+import { linksFor } from './links';
+import { StackNavigator } from './StackNavigator';
 
 export type Place = NavigationState | undefined;
 

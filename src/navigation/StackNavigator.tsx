@@ -1,9 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
-import type { StackParams } from './routes';
-import { Scene } from './Scene';
-import { TabNavigator } from './TabNavigator';
 import { useLayout } from '../context/LayoutContext';
 import { usePreference } from '../hooks/usePreference';
 import { CookScreen } from '../screens/cook/CookScreen';
@@ -17,6 +14,9 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { StartDateScreen } from '../screens/settings/StartDateScreen';
 import { NoticeScreen } from '../screens/welcome/NoticeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { StackParams } from './routes';
+import { Scene } from './Scene';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 

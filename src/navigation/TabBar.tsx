@@ -6,7 +6,6 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
-import type { TabParams } from './routes';
 import { type Glyph, Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { TimerTray } from '../components/TimerTray';
@@ -14,6 +13,7 @@ import { Touchable } from '../components/Touchable';
 import { corners, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { themedStyles } from '../hooks/useTheme';
+import type { TabParams } from './routes';
 
 const GLYPHS: Record<keyof TabParams, Glyph> = {
   Today: Sun,

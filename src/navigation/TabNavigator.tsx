@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import type { TabParams } from './routes';
-import { Scene } from './Scene';
-import { TabBar } from './TabBar';
 import { TodayScreen } from '../screens/day/TodayScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
+import type { TabParams } from './routes';
+import { Scene } from './Scene';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
-import type { StackParams } from './routes';
 import type { Cookbook } from '../domain/content';
+import type { StackParams } from './routes';
 
 type Links = LinkingOptions<StackParams>;
 

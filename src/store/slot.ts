@@ -1,8 +1,8 @@
+import type { StorageService } from '../services/storage';
 import { type Observable, observable } from './observable';
 import type { RecordType } from './recordTypes';
 import { createSaver } from './saver';
 import { decode, encode } from './storedValue';
-import type { StorageService } from '../services/storage';
 
 export type Fault = 'unreadable' | 'newer' | 'damaged' | 'unsaved';
 

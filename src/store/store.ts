@@ -1,9 +1,9 @@
-import { type Observable, observable } from './observable';
-import { type RecordName, type Records, type RecordType, recordTypes } from './recordTypes';
-import { createSlot, type Fault, type Slot } from './slot';
 import type { UnitSystem } from '../domain/amounts';
 import { withoutIdle } from '../domain/cooking';
 import type { StorageService } from '../services/storage';
+import { type Observable, observable } from './observable';
+import { type RecordName, type Records, type RecordType, recordTypes } from './recordTypes';
+import { createSlot, type Fault, type Slot } from './slot';
 
 export interface Problem {
   fault: Fault;

@@ -1,5 +1,5 @@
-import { ingredients } from './cookbook';
 import { fold } from '../../src/domain/words';
+import { ingredients } from './cookbook';
 
 /** Folded and made singular, with a space around each word so that `includes` finds whole words. */
 function stems(text) {

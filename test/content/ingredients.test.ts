@@ -1,6 +1,6 @@
-import { expectNoFaults, ingredients, versions } from './cookbook';
 import { gramsOf } from '../../src/domain/amounts';
 import { fold } from '../../src/domain/words';
+import { expectNoFaults, ingredients, versions } from './cookbook';
 
 const PERISHABLE_AISLES = ['produce', 'bakery', 'chilled'];
 

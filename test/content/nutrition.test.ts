@@ -1,6 +1,6 @@
-import { cookbook, expectNoFaults, swapped } from './cookbook';
 import { dayOf } from '../../src/domain/content';
 import { dailyMean, dayTotal } from '../../tools/planFigures';
+import { cookbook, expectNoFaults, swapped } from './cookbook';
 
 const EVERY_DAY = [
   { label: 'kcal', nutrient: 'energyKcal100g', least: 1700, most: 2200 },

@@ -1,7 +1,7 @@
-import { cookbook, expectNoFaults, originals } from './cookbook';
-import { hasNuts } from './foodWords';
 import { dayOf, mealOf } from '../../src/domain/content';
 import { DAY_COUNT } from '../../src/domain/contentSchema';
+import { cookbook, expectNoFaults, originals } from './cookbook';
+import { hasNuts } from './foodWords';
 
 const startsTheNightBefore = ({ steps }) =>
   steps.some(({ text }) => /overnight|(night|evening) before/i.test(text));

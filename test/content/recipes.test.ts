@@ -1,6 +1,6 @@
-import { expectNoFaults, recipes, typedIn, versions } from './cookbook';
 import { MEAL_TYPES } from '../../src/domain/contentSchema';
 import { fold } from '../../src/domain/words';
+import { expectNoFaults, recipes, typedIn, versions } from './cookbook';
 
 const MEAN_MINUTES = { breakfast: 20, lunch: 30, dinner: 40 };
 

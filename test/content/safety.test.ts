@@ -1,8 +1,8 @@
-import { expectNoFaults, ingredients, referencesIn, versions } from './cookbook';
-import { hasNuts, isCheese } from './foodWords';
 import { recipeCautions } from '../../src/domain/cautions';
 import { methodOf } from '../../src/domain/resolveRecipe';
 import { fold } from '../../src/domain/words';
+import { expectNoFaults, ingredients, referencesIn, versions } from './cookbook';
+import { hasNuts, isCheese } from './foodWords';
 
 const LONGEST_BANNER = 400;
 

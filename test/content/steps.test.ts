@@ -1,6 +1,6 @@
+import { scaled } from '../../src/domain/amounts';
 import { expectNoFaults, originals, referencesIn, SERVINGS, typedIn, versions } from './cookbook';
 import { strayFoods } from './foodWords';
-import { scaled } from '../../src/domain/amounts';
 
 const OVEN_DIALS = [
   [160, 325],

@@ -1,8 +1,8 @@
-import { cookbook, expectNoFaults, recipes, swapped } from './cookbook';
-import { hasNuts, strayFoods } from './foodWords';
 import { recipeCautions } from '../../src/domain/cautions';
 import { ingredientOf, mealsOf } from '../../src/domain/content';
 import { methodOf } from '../../src/domain/resolveRecipe';
+import { cookbook, expectNoFaults, recipes, swapped } from './cookbook';
+import { hasNuts, strayFoods } from './foodWords';
 
 function linesWithNoWayAround(recipe, isAvoided) {
   const avoided = (id) => isAvoided(ingredientOf(cookbook, id));

@@ -1,7 +1,7 @@
-import { cookbook, expectNoFaults, recipes, SERVINGS, versions } from './cookbook';
 import { UNIT_SYSTEMS } from '../../src/domain/amounts';
 import { portionText } from '../../src/domain/amountText';
 import { methodOf, resolveRecipe } from '../../src/domain/resolveRecipe';
+import { cookbook, expectNoFaults, recipes, SERVINGS, versions } from './cookbook';
 
 const LONGEST_STEP = 240;
 

@@ -1,7 +1,7 @@
-import { cookbook, expectNoFaults, originals, versions } from './cookbook';
 import { inBaseUnit } from '../../src/domain/amounts';
 import { dayOf } from '../../src/domain/content';
 import { rangeText, tripOf, TRIPS } from '../../src/domain/shopping/ranges';
+import { cookbook, expectNoFaults, originals, versions } from './cookbook';
 
 const HERBS_AND_LEAVES = /^fresh (?!ginger)|spinach|kale|arugula|lettuce|chard|watercress|bok choy/;
 

@@ -1,8 +1,8 @@
 import * as iap from 'expo-iap';
 import { AppState, Platform } from 'react-native';
 
-import { scriptStore, SKU, storeError } from './purchasesLibrary';
 import { createStorePurchases } from '../../src/services/purchases';
+import { scriptStore, SKU, storeError } from './purchasesLibrary';
 
 jest.mock('expo-iap', () => ({
   ErrorCode: jest.requireActual('expo-iap').ErrorCode,

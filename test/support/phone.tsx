@@ -2,12 +2,12 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { useEffect } from 'react';
 import { AppState, Dimensions, Linking } from 'react-native';
 
-import { diskWith } from './stored';
 import { createApp } from '../../App';
 import { cookbook as realCookbook } from '../content/cookbook';
 import { createFakeNotifications } from '../stand-ins/notifications';
 import { createFakePurchases } from '../stand-ins/purchases';
 import { createMemoryStorage } from '../stand-ins/storage';
+import { diskWith } from './stored';
 
 export const PREFERENCES = {
   servings: 2,

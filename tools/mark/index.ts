@@ -1,8 +1,8 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { drawLeaf, type LeafStyle } from './leaf';
 import colors from '../../assets/brand/colors.json';
+import { drawLeaf, type LeafStyle } from './leaf';
 
 const BRAND_FOLDER = path.join(__dirname, '../../assets/brand');
 

@@ -2,12 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CookHeader, DishName } from './CookHeader';
-import { GatherSheet } from './GatherSheet';
-import { StepButtons } from './StepButtons';
-import { StepCard } from './StepCard';
-import { StepTimer } from './StepTimer';
-import { Swipeable } from './Swipeable';
 import { Column, Frame, useFooterPadding } from '../../components/Frame';
 import { RecipeGate } from '../../components/RecipeGate';
 import { Stack } from '../../components/Stack';
@@ -24,6 +18,12 @@ import { useDish, useRecipe } from '../../hooks/useDish';
 import { usePreference } from '../../hooks/usePreference';
 import { useProgressActions } from '../../hooks/useProgressActions';
 import type { StackParams, StackScreenProps } from '../../navigation/routes';
+import { CookHeader, DishName } from './CookHeader';
+import { GatherSheet } from './GatherSheet';
+import { StepButtons } from './StepButtons';
+import { StepCard } from './StepCard';
+import { StepTimer } from './StepTimer';
+import { Swipeable } from './Swipeable';
 
 interface CookModeProps {
   recipe: Recipe;

@@ -1,4 +1,3 @@
-import { StartedTimer, WaitingTimer } from './TimerPanel';
 import { LateAlertsNote } from '../../components/LateAlertsNote';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -7,6 +6,7 @@ import type { ResolvedStep } from '../../domain/resolveRecipe';
 import { woundTimer } from '../../domain/timers';
 import { useCooking } from '../../hooks/useCooking';
 import { usePermission } from '../../hooks/usePermission';
+import { StartedTimer, WaitingTimer } from './TimerPanel';
 
 /** Says when a timer cannot be relied on to ring with the app in the background. */
 function BackgroundCaveat() {

@@ -1,8 +1,3 @@
-import { DayCompletion } from './DayCompletion';
-import { LockedDay } from './LockedDay';
-import { MealCard } from './MealCard';
-import { PrepNotes } from './PrepNotes';
-import { ShoppingCard } from './ShoppingCard';
 import { Columns } from '../../components/Columns';
 import { Stack } from '../../components/Stack';
 import { useCookbook } from '../../context/CookbookContext';
@@ -11,6 +6,11 @@ import { type Day, mealsOf } from '../../domain/content';
 import { cookedMeals, isCompleted } from '../../domain/progress';
 import { useIsLocked } from '../../hooks/useAccess';
 import { useRecords } from '../../hooks/useRecords';
+import { DayCompletion } from './DayCompletion';
+import { LockedDay } from './LockedDay';
+import { MealCard } from './MealCard';
+import { PrepNotes } from './PrepNotes';
+import { ShoppingCard } from './ShoppingCard';
 
 /** A day's meals, shopping and notes: the body of Today and of every Day. */
 export function DayPlan({ day }: { day: Day }) {

@@ -1,5 +1,3 @@
-import { DayHeader } from './DayHeader';
-import { DayPlan } from './DayPlan';
 import { Page } from '../../components/Page';
 import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
@@ -8,6 +6,8 @@ import { dayOf } from '../../domain/content';
 import { dateOfDay } from '../../domain/currentDay';
 import { usePreference } from '../../hooks/usePreference';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DayHeader } from './DayHeader';
+import { DayPlan } from './DayPlan';
 
 export function DayScreen({ route }: StackScreenProps<'Day'>) {
   const day = dayOf(useCookbook(), route.params.number);

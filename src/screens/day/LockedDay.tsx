@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { LinkCard } from './LinkCard';
 import { CheckMark } from '../../components/CheckMark';
 import { DishPicture, Thumbnail } from '../../components/DishPicture';
 import { LockedCard } from '../../components/LockedCard';
@@ -13,6 +12,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { type Day, dayOf, mealOf, mealsOf } from '../../domain/content';
 import { isCompleted } from '../../domain/progress';
 import { useSelected } from '../../hooks/useRecords';
+import { LinkCard } from './LinkCard';
 
 export function LockedDay({ day }: { day: Day }) {
   const cookbook = useCookbook();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
-import { LinkCard } from './LinkCard';
 import { Button } from '../../components/Button';
 import { CheckMark } from '../../components/CheckMark';
 import { Banner } from '../../components/Note';
@@ -13,6 +12,7 @@ import { progressOn } from '../../domain/progress';
 import { useIsLocked } from '../../hooks/useAccess';
 import { usePreference, useSetPreferences } from '../../hooks/usePreference';
 import { useRecords } from '../../hooks/useRecords';
+import { LinkCard } from './LinkCard';
 
 /** Says where the cook stands against the calendar: early, behind, or just done with a day. */
 export function PaceNote({ day, today }: { day: Day; today: LocalDate }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LinkCard } from './LinkCard';
 import { Thumbnail } from '../../components/DishPicture';
 import { stepReached } from '../../domain/cooking';
 import { useDishesUnderWay } from '../../hooks/useCooking';
+import { LinkCard } from './LinkCard';
 
 export function ResumeCards() {
   const navigation = useNavigation();

@@ -11,8 +11,8 @@ import { Touchable } from '../../components/Touchable';
 import { corners, space } from '../../constants/layout';
 import type { Day } from '../../domain/content';
 import { type DayRange, rangeOf, rangeText, tripOf } from '../../domain/shopping/ranges';
-import { useCheckedCount, useNeeds } from '../../hooks/useNeeds';
 import { useChooseRange, useIsRangeOpen } from '../../hooks/useChooseRange';
+import { useCheckedCount, useNeeds } from '../../hooks/useNeeds';
 import { themedStyles } from '../../hooks/useTheme';
 
 export function ShoppingCard({ day }: { day: Day }) {

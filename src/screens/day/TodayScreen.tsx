@@ -1,10 +1,5 @@
 import { useState } from 'react';
 
-import { DayHeader } from './DayHeader';
-import { DayPlan } from './DayPlan';
-import { FinishCard } from './FinishCard';
-import { PaceNote } from './PaceNote';
-import { ResumeCards } from './ResumeCards';
 import { TabPage } from '../../components/Page';
 import { ResetDialog } from '../../components/ResetDialog';
 import { useCookbook } from '../../context/CookbookContext';
@@ -15,6 +10,11 @@ import { completedCount } from '../../domain/progress';
 import { useToday } from '../../hooks/useClock';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useSelected } from '../../hooks/useRecords';
+import { DayHeader } from './DayHeader';
+import { DayPlan } from './DayPlan';
+import { FinishCard } from './FinishCard';
+import { PaceNote } from './PaceNote';
+import { ResumeCards } from './ResumeCards';
 
 export function TodayScreen() {
   const cookbook = useCookbook();

@@ -1,4 +1,3 @@
-import { UsedIn } from './UsedIn';
 import { CautionBanner } from '../../components/CautionBanner';
 import { Eyebrow } from '../../components/Eyebrow';
 import { NutritionStrip } from '../../components/NutritionStrip';
@@ -12,6 +11,7 @@ import { cautionsFor } from '../../domain/cautions';
 import { type Ingredient, ingredientOf } from '../../domain/content';
 import { AISLE_NAMES } from '../../domain/words';
 import type { StackScreenProps } from '../../navigation/routes';
+import { UsedIn } from './UsedIn';
 
 function sourceText({ weighed, sourceCode, approximate }: Ingredient): string {
   const basis = weighed ? `Per 100 g, ${weighed}` : 'Per 100 g';

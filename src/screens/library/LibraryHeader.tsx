@@ -3,7 +3,6 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 
-import type { Filters } from './useLibrary';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
@@ -13,6 +12,7 @@ import { Heading, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { MEAL_TYPES } from '../../domain/contentSchema';
 import { capitalize, counted } from '../../domain/words';
+import type { Filters } from './useLibrary';
 
 interface LibraryHeaderProps {
   filters: Filters;

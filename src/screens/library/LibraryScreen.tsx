@@ -3,15 +3,15 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LibraryHeader } from './LibraryHeader';
-import { LibraryRow, ROW_MARGIN } from './LibraryRow';
-import { NoRecipes } from './NoRecipes';
-import { NO_FILTERS, useLibrary } from './useLibrary';
 import { Frame, useColumnInset } from '../../components/Frame';
 import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
 import type { Found } from '../../domain/search';
 import type { TabScreenProps } from '../../navigation/routes';
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryRow, ROW_MARGIN } from './LibraryRow';
+import { NoRecipes } from './NoRecipes';
+import { NO_FILTERS, useLibrary } from './useLibrary';
 
 export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) {
   const [filters, setFilters] = useState(NO_FILTERS);

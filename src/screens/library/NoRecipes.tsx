@@ -1,12 +1,12 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 
-import { type Filters, NO_FILTERS } from './useLibrary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PREMIUM_TOOL } from '../../domain/access';
 import { tidy } from '../../domain/words';
 import { useIsLocked } from '../../hooks/useAccess';
+import { type Filters, NO_FILTERS } from './useLibrary';
 
 interface NoRecipesProps {
   filters: Filters;

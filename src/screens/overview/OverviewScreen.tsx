@@ -1,5 +1,3 @@
-import { DayRow } from './DayRow';
-import { SummaryCard } from './SummaryCard';
 import { Columns } from '../../components/Columns';
 import { Section } from '../../components/Eyebrow';
 import { Group } from '../../components/Group';
@@ -9,6 +7,8 @@ import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
 import { weeksOf } from '../../domain/content';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
+import { DayRow } from './DayRow';
+import { SummaryCard } from './SummaryCard';
 
 export function OverviewScreen() {
   const weeks = weeksOf(useCookbook());

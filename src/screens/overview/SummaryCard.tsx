@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { ProgressRing } from './ProgressRing';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { corners, space } from '../../constants/layout';
@@ -14,6 +13,7 @@ import { useToday } from '../../hooks/useClock';
 import { usePreference } from '../../hooks/usePreference';
 import { useRecords } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useTheme';
+import { ProgressRing } from './ProgressRing';
 
 function headline(done: number, total: number, cooked: number): string {
   if (done === total) return 'Every day done';

@@ -3,9 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
-import { Benefits } from './Benefits';
-import { PurchaseMessage } from './PurchaseMessage';
-import { usePurchase } from './usePurchase';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { DishPicture } from '../../components/DishPicture';
@@ -18,6 +15,9 @@ import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
 import { SchemeContext } from '../../context/ThemeContext';
 import { mealOf } from '../../domain/content';
+import { Benefits } from './Benefits';
+import { PurchaseMessage } from './PurchaseMessage';
+import { usePurchase } from './usePurchase';
 
 /** The first three dinners that a purchase opens. */
 function Tasters() {

@@ -3,8 +3,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { PurchaseStatus } from './usePurchase';
 import { Banner, type BannerProps } from '../../components/Note';
+import type { PurchaseStatus } from './usePurchase';
 
 const GOOD = { glyph: CircleCheck };
 const WAITING = { glyph: Hourglass };

@@ -1,10 +1,10 @@
-import { IngredientLine } from './IngredientLine';
 import { ServingsStepper } from '../../components/ServingsStepper';
 import { Row, Stack } from '../../components/Stack';
 import { Heading, Text } from '../../components/Text';
 import type { ResolvedRecipe } from '../../domain/resolveRecipe';
 import { counted, peopleText } from '../../domain/words';
 import { usePreference } from '../../hooks/usePreference';
+import { IngredientLine } from './IngredientLine';
 
 interface IngredientListProps {
   dish: ResolvedRecipe;

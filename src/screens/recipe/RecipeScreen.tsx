@@ -3,10 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IngredientList } from './IngredientList';
-import { Method } from './Method';
-import { RecipeSummary } from './RecipeSummary';
-import { SwapSheet } from './SwapSheet';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { DishPicture } from '../../components/DishPicture';
@@ -22,6 +18,10 @@ import { useCooking, useCookingActions } from '../../hooks/useCooking';
 import { useDish, useRecipe } from '../../hooks/useDish';
 import { usePreference } from '../../hooks/usePreference';
 import type { StackScreenProps } from '../../navigation/routes';
+import { IngredientList } from './IngredientList';
+import { Method } from './Method';
+import { RecipeSummary } from './RecipeSummary';
+import { SwapSheet } from './SwapSheet';
 
 function OpenRecipe({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();

@@ -1,4 +1,3 @@
-import { UnderWayNote } from './UnderWayNote';
 import { CautionBanner } from '../../components/CautionBanner';
 import { NutritionStrip } from '../../components/NutritionStrip';
 import { Row, Stack } from '../../components/Stack';
@@ -10,6 +9,7 @@ import { type Nutrient, perServing } from '../../domain/nutrition';
 import { capitalize } from '../../domain/words';
 import { useDish } from '../../hooks/useDish';
 import { themedStyles } from '../../hooks/useTheme';
+import { UnderWayNote } from './UnderWayNote';
 
 /** What a recipe is, whatever the number of servings. */
 export function RecipeSummary({ recipe }: { recipe: Recipe }) {

@@ -1,4 +1,3 @@
-import { SwapGroup } from './SwapGroup';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Heading } from '../../components/Text';
@@ -6,6 +5,7 @@ import { useCookbook } from '../../context/CookbookContext';
 import { titleName } from '../../domain/amountText';
 import { ingredientOf } from '../../domain/content';
 import type { ResolvedRecipe } from '../../domain/resolveRecipe';
+import { SwapGroup } from './SwapGroup';
 
 interface SwapSheetProps {
   dish: ResolvedRecipe;

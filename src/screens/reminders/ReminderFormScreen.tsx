@@ -3,8 +3,6 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { ReminderFields } from './ReminderFields';
-import { RemindersGate } from './RemindersGate';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Page } from '../../components/Page';
@@ -19,6 +17,8 @@ import {
 import { useReminderActions } from '../../hooks/useReminderActions';
 import type { StackParams, StackScreenProps } from '../../navigation/routes';
 import { showToast } from '../../services/toast';
+import { ReminderFields } from './ReminderFields';
+import { RemindersGate } from './RemindersGate';
 
 /** Asks before unsaved changes are left behind. */
 function DiscardGuard({ active }: { active: boolean }) {

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 
-import { ReminderRow } from './ReminderRow';
-import { RemindersGate } from './RemindersGate';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
@@ -15,6 +13,8 @@ import { useServices } from '../../context/ServicesContext';
 import type { Reminder } from '../../domain/records';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecords } from '../../hooks/useRecords';
+import { ReminderRow } from './ReminderRow';
+import { RemindersGate } from './RemindersGate';
 
 export function RemindersScreen() {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { SettingLink, SettingRow } from './SettingRows';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/Chip';
 import { Section } from '../../components/Eyebrow';
@@ -19,6 +18,7 @@ import { useGate, useIsLocked } from '../../hooks/useAccess';
 import { useSetPreferences } from '../../hooks/usePreference';
 import { useRecords, useSelected } from '../../hooks/useRecords';
 import { appVersion } from '../../services/appVersion';
+import { SettingLink, SettingRow } from './SettingRows';
 
 const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric' },

@@ -1,9 +1,9 @@
+import { GroupItem } from '../../components/Group';
 import { AisleHeading, OwnItemsHeading } from './ListHeadings';
 import { NeedRow } from './NeedRow';
 import { OwnItemRow } from './OwnItemRow';
 import type { ListItem } from './useListItems';
 import type { OnTick } from './useTicks';
-import { GroupItem } from '../../components/Group';
 
 interface ListEntryProps {
   entry: ListItem;

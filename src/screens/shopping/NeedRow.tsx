@@ -2,8 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowWithButton } from './RowWithButton';
-import type { OnTick } from './useTicks';
 import type { Checked } from '../../components/CheckMark';
 import { CheckName, CheckRow } from '../../components/CheckRow';
 import { Stack } from '../../components/Stack';
@@ -24,6 +22,8 @@ import type { Need } from '../../domain/shopping/needs';
 import { type RowText, rowText } from '../../domain/shopping/rowText';
 import { usePreference } from '../../hooks/usePreference';
 import { useSelected } from '../../hooks/useRecords';
+import { RowWithButton } from './RowWithButton';
+import type { OnTick } from './useTicks';
 
 interface NeedRowProps {
   need: Need;

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 
-import { RowWithButton } from './RowWithButton';
-import { ownKey } from './useListItems';
-import type { OnTick } from './useTicks';
 import { CheckName, CheckRow } from '../../components/CheckRow';
 import { useStore } from '../../context/StoreContext';
 import type { OwnItem } from '../../domain/records';
 import { withOwnItemChecked, withOwnItemsRestored } from '../../domain/shopping/ownItems';
 import { showToast } from '../../services/toast';
+import { RowWithButton } from './RowWithButton';
+import { ownKey } from './useListItems';
+import type { OnTick } from './useTicks';
 
 export function OwnItemRow({
   item: { id, text, checked },

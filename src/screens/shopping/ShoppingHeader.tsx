@@ -3,7 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
-import { ShareButton } from './ShareButton';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
@@ -14,6 +13,7 @@ import type { Need } from '../../domain/shopping/needs';
 import { type DayRange, rangeText, sameRange, tripOf } from '../../domain/shopping/ranges';
 import { useGate, useIsLocked } from '../../hooks/useAccess';
 import { useChooseRange, useIsRangeOpen } from '../../hooks/useChooseRange';
+import { ShareButton } from './ShareButton';
 
 interface ShoppingHeaderProps {
   range: DayRange;

@@ -3,6 +3,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { Column, Frame, useColumnPadding } from '../../components/Frame';
+import { GroupItem } from '../../components/Group';
+import { Stack } from '../../components/Stack';
+import { space } from '../../constants/layout';
+import { useLayout } from '../../context/LayoutContext';
+import { rangeText } from '../../domain/shopping/ranges';
+import { useNeeds } from '../../hooks/useNeeds';
 import { AddItemField } from './AddItemField';
 import { ClearChecks } from './ClearChecks';
 import { DaysSheet } from './DaysSheet';
@@ -14,13 +21,6 @@ import { AllChecked, ListOptions, ShoppingProgress } from './ShoppingProgress';
 import { useListDays } from './useListDays';
 import { type ListItem, useListItems } from './useListItems';
 import { useTicks } from './useTicks';
-import { Column, Frame, useColumnPadding } from '../../components/Frame';
-import { GroupItem } from '../../components/Group';
-import { Stack } from '../../components/Stack';
-import { space } from '../../constants/layout';
-import { useLayout } from '../../context/LayoutContext';
-import { rangeText } from '../../domain/shopping/ranges';
-import { useNeeds } from '../../hooks/useNeeds';
 
 /** The width, at normal text size, at which the count and both options share a line. */
 const OPTIONS_FIT_FROM = 360;

@@ -1,6 +1,6 @@
-import { NoticeNotes } from './NoticeNotes';
 import { Page } from '../../components/Page';
 import { Heading } from '../../components/Text';
+import { NoticeNotes } from './NoticeNotes';
 
 export function NoticeScreen() {
   return (

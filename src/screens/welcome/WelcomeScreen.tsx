@@ -1,4 +1,3 @@
-import { NoticeNotes } from './NoticeNotes';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { PictureStrip } from '../../components/PictureStrip';
@@ -8,6 +7,7 @@ import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
 import { dayOf, mealsOf } from '../../domain/content';
 import { useSetPreferences } from '../../hooks/usePreference';
+import { NoticeNotes } from './NoticeNotes';
 
 export function WelcomeScreen() {
   const cookbook = useCookbook();

@@ -1,8 +1,8 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { abs, bell, hypot, max, smoothstep } from '../renderer/math';
 import { noise3 } from '../renderer/noise';
 import { mix, type Color } from '../renderer/surface';
+import { fleshPainter, type Flesh } from './flesh';
 
 interface Markings {
   eye?: Color;

@@ -1,8 +1,8 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { min, smoothstep, type Vector } from '../renderer/math';
 import { noise3 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
+import { fleshPainter, type Flesh } from './flesh';
 
 /** A soft, irregular piece of anything cooked down or crushed. */
 export function chunk(flesh: Flesh, [length, width, thickness]: Vector): Solid {

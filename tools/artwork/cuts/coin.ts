@@ -1,7 +1,7 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { abs, bell, hypot, smoothMax, smoothstep } from '../renderer/math';
 import { noise2, noise3 } from '../renderer/noise';
+import { fleshPainter, type Flesh } from './flesh';
 
 /** A round slice, with any skin around its rim. `stretch` makes it oval, as if cut on the slant. */
 export function coin(flesh: Flesh, diameter: number, thickness: number, stretch = 1.08): Solid {

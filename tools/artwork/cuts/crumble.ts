@@ -1,9 +1,9 @@
-import type { Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { hypot, lerp, max, smoothstep } from '../renderer/math';
 import { fractal3, noise3 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { material, mix } from '../renderer/surface';
+import type { Flesh } from './flesh';
 
 /** A broken lump between two widths, most of them near the smaller. */
 export function crumble(

@@ -1,8 +1,8 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { abs, bell, max, min, smoothstep } from '../renderer/math';
 import { noise3 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
+import { fleshPainter, type Flesh } from './flesh';
 
 /** A knife-cut cube `size` across, with any skin on one face. */
 export function dice(flesh: Flesh, size: number): Solid {

@@ -1,8 +1,8 @@
-import type { Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import type { Vector } from '../renderer/math';
 import { ellipsoid } from '../renderer/shapes';
 import { material, mix } from '../renderer/surface';
+import type { Flesh } from './flesh';
 
 /** A grain or seed, each its own size and tone. `taper` makes it a teardrop. */
 export function kernel(

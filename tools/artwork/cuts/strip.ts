@@ -1,8 +1,8 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { abs, min, smoothstep, type Vector } from '../renderer/math';
 import { noise2, noise3 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
+import { fleshPainter, type Flesh } from './flesh';
 
 /** A baton, or with a larger `curl` a shred or ribbon. Any skin runs along one side. */
 export function strip(flesh: Flesh, [length, width, thickness]: Vector, curl = 0.2): Solid {

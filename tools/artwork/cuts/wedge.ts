@@ -1,8 +1,8 @@
-import { fleshPainter, type Flesh } from './flesh';
 import type { Solid } from '../layers/pieces';
 import { abs, bell, max, smoothMax, smoothstep, type Vector } from '../renderer/math';
 import { noise3 } from '../renderer/noise';
 import { ellipsoid } from '../renderer/shapes';
+import { fleshPainter, type Flesh } from './flesh';
 
 /** A crescent cut from something round, lying on its side, with any skin on its thick back. */
 export function wedge(flesh: Flesh, [length, width, thickness]: Vector): Solid {

@@ -1,11 +1,11 @@
 import type { Layer } from '../dish';
-import { meltedCheddar } from './cheddar';
 import type { Paint } from '../layers/masses';
 import { coat } from '../layers/sauces';
 import type { Region } from '../layout/regions';
 import { abs, min, smoothstep } from '../renderer/math';
 import { fractal2, noise2 } from '../renderer/noise';
 import { mix } from '../renderer/surface';
+import { meltedCheddar } from './cheddar';
 
 const blisteredCheddar: Paint = (x, y, surface, depth) => {
   const blister = 0.1 + fractal2(x, y, 32, 4) + 0.4 * noise2(x, y, 90, 2);

@@ -1,6 +1,6 @@
-import { cucumberHalfMoon } from './cucumber';
 import type { Solid } from '../layers/pieces';
 import { smoothMax } from '../renderer/math';
+import { cucumberHalfMoon } from './cucumber';
 
 /** A quarter of a thick round, with skin on its back and seeds at its point. */
 export const cucumberChunk: Solid = (random) => {

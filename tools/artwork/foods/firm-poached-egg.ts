@@ -1,10 +1,10 @@
 import { together, type Layer } from '../dish';
-import { eggInSauce } from './egg';
 import { place } from '../layers/pieces';
 import { lerp, smoothstep, type Point } from '../renderer/math';
 import { fractal2 } from '../renderer/noise';
 import { wash } from '../renderer/sheets';
 import { mix } from '../renderer/surface';
+import { eggInSauce } from './egg';
 
 /** An egg in sauce, left under the lid until its yolk is firm: paler, veiled and matte. */
 export function firmPoachedEgg(at: Point): Layer {

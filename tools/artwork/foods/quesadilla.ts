@@ -1,7 +1,5 @@
 import { bean } from '../cuts/bean';
 import { together, type Layer } from '../dish';
-import { meltedCheddar } from './cheddar';
-import { cornTortilla } from './tortilla';
 import { slab, supportHeight, type Paint } from '../layers/masses';
 import { scatter, type Food } from '../layers/pieces';
 import { coat } from '../layers/sauces';
@@ -9,6 +7,8 @@ import { disc, inset, ragged, sector, within, without } from '../layout/regions'
 import { polar, smoothstep, type Point } from '../renderer/math';
 import { fractal2 } from '../renderer/noise';
 import { mix, stain } from '../renderer/surface';
+import { meltedCheddar } from './cheddar';
+import { cornTortilla } from './tortilla';
 
 const RADIUS = 330;
 const SPREAD = 38;

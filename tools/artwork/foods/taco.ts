@@ -1,8 +1,8 @@
 import type { Layer } from '../dish';
-import { cornTortilla } from './tortilla';
 import { abs, hypot, shoulder, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
+import { cornTortilla } from './tortilla';
 
 /** A warm tortilla whose sides curl up around a fold that runs toward `turn`. */
 export function curledTortilla(at: Point, radius: number, turn: number, base: number): Layer {

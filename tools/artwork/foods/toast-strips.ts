@@ -1,8 +1,8 @@
 import type { Layer } from '../dish';
-import { breadSlice, toastedCrumb } from './bread';
 import { slab, type Paint } from '../layers/masses';
 import { rectangle, without } from '../layout/regions';
 import { polar, type Point } from '../renderer/math';
+import { breadSlice, toastedCrumb } from './bread';
 
 /** A slice of toast cut across into strips for dipping. The cuts have no crust. */
 export function toastStrips(at: Point, halfSize: Point, turn: number): Layer {

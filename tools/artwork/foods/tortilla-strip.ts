@@ -1,8 +1,8 @@
-import { cornTortilla } from './tortilla';
 import { strip } from '../cuts/strip';
 import type { Solid } from '../layers/pieces';
 import { abs, smoothstep } from '../renderer/math';
 import { mix, stain } from '../renderer/surface';
+import { cornTortilla } from './tortilla';
 
 export const tortillaStrip: Solid = (random) => {
   const piece = strip({ colors: [0xf0d48c, 0xdcb060] }, [170, 30, 7], 0.22)(random);

@@ -1,8 +1,8 @@
 import { together, type Layer } from '../dish';
-import { mound, type Paint } from './masses';
-import { scatter, type Food } from './pieces';
 import { inset, type Region } from '../layout/regions';
 import { material, type Color } from '../renderer/surface';
+import { mound, type Paint } from './masses';
+import { scatter, type Food } from './pieces';
 
 interface BedOptions {
   /** What shows in the gaps between grains: their own color, a little darker. */

@@ -1,5 +1,4 @@
 import type { Layer } from '../dish';
-import type { Paint } from './masses';
 import type { Path } from '../layout/paths';
 import type { Region } from '../layout/regions';
 import { smoothHeights } from '../renderer/blur';
@@ -16,6 +15,7 @@ import {
 } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
+import type { Paint } from './masses';
 
 /** Distance inside a poured line of [x, y, radius] beads, which lie about 1 apart. */
 function insideBeads(beads: Vector[], x: number, y: number) {

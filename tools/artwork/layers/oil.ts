@@ -1,10 +1,10 @@
 // Oil that floats on a soup or a dip.
-import type { Paint } from './masses';
-import type { Food } from './pieces';
 import { hypot, lerp, smoothstep } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
 import { mix, type Color } from '../renderer/surface';
+import type { Paint } from './masses';
+import type { Food } from './pieces';
 
 /** Thin enough at its edge to show what it lies on. */
 export function floatingOil(thin: Color, deep: Color): Paint {

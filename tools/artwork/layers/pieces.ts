@@ -1,6 +1,5 @@
 // Ways to put down separate pieces of food.
 import { together, type Layer } from '../dish';
-import { supportHeight } from './masses';
 import { headingAt, type Path } from '../layout/paths';
 import { disc, greatestDepth, inset, type Region } from '../layout/regions';
 import { spots, type Spacing } from '../layout/spots';
@@ -10,6 +9,7 @@ import type { Random } from '../renderer/random';
 import { Scene } from '../renderer/scene';
 import { drop, type Piece, type Pose } from '../renderer/solids';
 import { stain, type Color } from '../renderer/surface';
+import { supportHeight } from './masses';
 
 /** Food that lies over the heap instead of tumbling onto it: a leaf, an egg. */
 export interface Draped {

@@ -1,7 +1,7 @@
-import type { Paint } from './masses';
 import { atan2, hypot, sin, smoothstep, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { shade } from '../renderer/surface';
+import type { Paint } from './masses';
 
 /** A blended soup, thick enough to hold the rings that the ladle left around `center`. */
 export function puree(paint: Paint, center: Point): Paint {

@@ -1,6 +1,5 @@
 // Wet things that go over and between other food.
 import type { Layer } from '../dish';
-import type { Paint } from './masses';
 import type { Region } from '../layout/regions';
 import { blur, smoothHeights } from '../renderer/blur';
 import {
@@ -19,6 +18,7 @@ import { fractal2, noise2 } from '../renderer/noise';
 import { ellipsoid } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { blankSurface, material, mix, stain, type Color } from '../renderer/surface';
+import type { Paint } from './masses';
 
 interface SauceOptions {
   /** The color it cooks to near its outline. */

@@ -1,6 +1,6 @@
-import type { Region } from './regions';
 import { hypot, min, polar, type Point } from '../renderer/math';
 import type { Random } from '../renderer/random';
+import type { Region } from './regions';
 
 export interface Spacing {
   /** 1 clumps like a sprinkle; 12 or more packs evenly. */

@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { renderDish } from '../dish';
-import { draftFile, largeFile, smallFile } from './files';
 import { PICTURE_SIZE } from '../renderer/scene';
+import { draftFile, largeFile, smallFile } from './files';
 
 type Rendering = ReturnType<typeof renderDish>;
 

@@ -1,7 +1,7 @@
+import type { Path } from '../layout/paths';
 import { max, min, sqrt, type Vector } from './math';
 import { Scene } from './scene';
 import { blankSurface, type Surface } from './surface';
-import type { Path } from '../layout/paths';
 
 /** Points of path(t), hung like a rope over whatever lies beneath. */
 export function drape(

@@ -1,11 +1,11 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
-import { stoneware, type GlazeName } from './glazes';
 import { inset, rectangle } from '../layout/regions';
 import { hypot, shoulder, smoothMin, smoothstep, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
+import { FLOOR } from './floor';
+import { stoneware, type GlazeName } from './glazes';
 
 /** Stoneware with a rim 100 high and a tab at each end. A large `corner` makes it oval. */
 export function bakingDish(

@@ -1,5 +1,4 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
 import { inset, rectangle } from '../layout/regions';
 import {
   abs,
@@ -14,6 +13,7 @@ import { noise2 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { material, mix } from '../renderer/surface';
+import { FLOOR } from './floor';
 
 const WOODS = {
   maple: [0xdcb67e, 0xb4844c],

@@ -1,10 +1,10 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
-import { stoneware, type GlazeName } from './glazes';
 import { disc } from '../layout/regions';
 import { clamp, hypot, shoulder, sin, smoothMin, smoothstep, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
+import { FLOOR } from './floor';
+import { stoneware, type GlazeName } from './glazes';
 
 /** Hand-thrown stoneware. `well` is the share of the radius that is flat. */
 export function bowl(

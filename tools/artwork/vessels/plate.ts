@@ -1,7 +1,7 @@
 import type { Vessel } from '../dish';
+import type { Point } from '../renderer/math';
 import { bowl } from './bowl';
 import type { GlazeName } from './glazes';
-import type { Point } from '../renderer/math';
 
 export function plate(at: Point, radius: number, glaze: GlazeName): Vessel {
   return bowl(at, radius, glaze, { height: 58, well: 0.78 });

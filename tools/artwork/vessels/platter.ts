@@ -1,10 +1,10 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
-import { stoneware, type GlazeName } from './glazes';
 import { inset, rectangle } from '../layout/regions';
 import { shoulder, smoothstep, type Point } from '../renderer/math';
 import { noise2 } from '../renderer/noise';
 import { sheet } from '../renderer/sheets';
+import { FLOOR } from './floor';
+import { stoneware, type GlazeName } from './glazes';
 
 /** A long serving plate with a rim 58 high. A `corner` as large as the half-width rounds its ends. */
 export function platter(

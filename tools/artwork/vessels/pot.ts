@@ -1,12 +1,12 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
-import { GLAZES, type GlazeName } from './glazes';
 import { disc } from '../layout/regions';
 import { abs, hypot, shoulder, smoothMin, smoothstep, type Point } from '../renderer/math';
 import { fractal2, noise2 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { material, mix, shade } from '../renderer/surface';
+import { FLOOR } from './floor';
+import { GLAZES, type GlazeName } from './glazes';
 
 /** An enameled casserole with a rim 130 high, a cream lining and two loop handles. */
 export function pot(at: Point, radius: number, glaze: GlazeName, turn = 0): Vessel {

@@ -1,11 +1,11 @@
 import type { Layer, Vessel } from '../dish';
-import { FLOOR } from './floor';
 import { inset, rectangle } from '../layout/regions';
 import { abs, bell, hypot, min, shoulder, smoothstep, type Point } from '../renderer/math';
 import { fractal2, noise2 } from '../renderer/noise';
 import { box } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { material, stain } from '../renderer/surface';
+import { FLOOR } from './floor';
 
 function parchmentSheet(at: Point, [halfLength, halfWidth]: Point, turn: number): Layer {
   return (scene) =>

@@ -1,5 +1,4 @@
 import type { Vessel } from '../dish';
-import { FLOOR } from './floor';
 import { disc } from '../layout/regions';
 import {
   bell,
@@ -15,6 +14,7 @@ import { fractal2, noise2 } from '../renderer/noise';
 import { box, capsule, ellipsoid } from '../renderer/shapes';
 import { sheet } from '../renderer/sheets';
 import { material, mix } from '../renderer/surface';
+import { FLOOR } from './floor';
 
 /** Cast iron with a rim 86 high; the handle points toward `turn`. */
 export function skillet(at: Point, radius: number, turn: number): Vessel {
