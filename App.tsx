@@ -10,13 +10,15 @@ import { observable } from './src/store/observable';
 import { openStore, type Store } from './src/store/store';
 
 /** Starts loading at once, and gives the root component. What it loads outlives any remount. */
-export function createApp(cookbook: Cookbook, services: Services) {
+export function createApp(loadContent: () => Cookbook, services: Services) {
   void preventAutoHideAsync();
   const place = observable<Place>(undefined);
   const opened = observable<Store | undefined>(undefined);
-  const opening = openStore(services.storage, services.locale.units());
+  const opening = openStore(services.storage, () => services.locale.units());
   // Settled, not fulfilled: the app is still usable in the system's typeface.
   void Promise.allSettled([loadFonts()]).then(async () => opened.set(await opening));
+  // Last, so that the content is checked while the device reads storage and fonts.
+  const cookbook = loadContent();
 
   return function App() {
     const store = useSyncExternalStore(opened.subscribe, opened.get);

@@ -8,7 +8,7 @@ import { createLocalNotifications } from './src/services/notifications';
 import { createStorePurchases } from './src/services/purchases';
 
 registerRootComponent(
-  createApp(loadCookbook(cookbookFiles), {
+  createApp(() => loadCookbook(cookbookFiles), {
     ...deviceServices,
     purchases: createStorePurchases(),
     notifications: createLocalNotifications(),

@@ -5,4 +5,4 @@ import { cookbookFiles } from '../src/data/cookbookFiles';
 import { loadCookbook } from '../src/data/loadCookbook';
 import { devServices } from './services';
 
-registerRootComponent(createApp(loadCookbook(cookbookFiles), devServices()));
+registerRootComponent(createApp(() => loadCookbook(cookbookFiles), devServices()));

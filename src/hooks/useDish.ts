@@ -9,5 +9,7 @@ export function useRecipe(id: string): Recipe {
 
 /** A recipe as this cook makes it: scaled, and with their swaps. */
 export function useDish(recipe: Recipe, servings: number): ResolvedRecipe {
-  return resolveRecipe(useCookbook(), recipe, servings, useSwaps());
+  const cookbook = useCookbook();
+  const swaps = useSwaps();
+  return resolveRecipe(cookbook, recipe, servings, swaps);
 }

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useCookbook } from '../context/CookbookContext';
 import { countChecked } from '../domain/shopping/checks';
 import { type Need, needsFor } from '../domain/shopping/needs';
@@ -8,7 +10,13 @@ import { useSwaps } from './useSwaps';
 
 /** What the household needs for some days, after swaps. */
 export function useNeeds({ first, last }: DayRange): Need[] {
-  return needsFor(useCookbook(), { first, last }, usePreference('servings'), useSwaps());
+  const cookbook = useCookbook();
+  const servings = usePreference('servings');
+  const swaps = useSwaps();
+  return useMemo(
+    () => needsFor(cookbook, { first, last }, servings, swaps),
+    [cookbook, first, last, servings, swaps],
+  );
 }
 
 export function useCheckedCount(needs: readonly Need[]): number {

@@ -53,7 +53,7 @@ function fieldsOf<T extends object>(
   };
 }
 
-export function recordTypes(units: UnitSystem) {
+export function recordTypes(firstUnits: () => UnitSystem) {
   return {
     progress: listOf('progress', dayProgressSchema),
     saved: listOf('saved recipes', savedRecipeSchema),
@@ -64,7 +64,10 @@ export function recordTypes(units: UnitSystem) {
     reminders: listOf('reminders', reminderSchema),
     preferences: fieldsOf('settings', preferencesSchema, {
       servings: 2,
-      units,
+      // Only a new install has to ask the device.
+      get units() {
+        return firstUnits();
+      },
       theme: 'system',
       hideChecked: false,
     }),

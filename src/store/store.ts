@@ -24,7 +24,10 @@ export interface Store extends Slots {
 }
 
 /** Loads every record type. It never rejects: whatever went wrong is in `problems`. */
-export async function openStore(storage: StorageService, firstUnits: UnitSystem): Promise<Store> {
+export async function openStore(
+  storage: StorageService,
+  firstUnits: () => UnitSystem,
+): Promise<Store> {
   const types: { [Name in RecordName]: RecordType<Records[Name]> } = recordTypes(firstUnits);
   const problems = observable<readonly Problem[]>([]);
 

@@ -94,7 +94,7 @@ export function createPhone({
         return { remove: () => stateListeners.delete(listener) };
       });
       Linking.getInitialURL.mockResolvedValue(link ? `sorrel:/${link}` : null);
-      App = createApp(cookbook, {
+      App = createApp(() => cookbook, {
         storage: phone.storage,
         purchases,
         notifications,

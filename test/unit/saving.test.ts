@@ -6,7 +6,7 @@ import { createMemoryStorage } from '../stand-ins/storage';
 import { check, choice, MINUTE, reminder, SECOND, SEEDED } from '../support/fixtures';
 import { diskFrom, keyOf, slowWrites } from '../support/stored';
 
-const open = (storage) => openStore(storage, 'metric');
+const open = (storage) => openStore(storage, () => 'metric');
 /** A force-quit: writes still under way go to a disk that nobody reads again. */
 const afterQuit = (storage) => createMemoryStorage(storage.disk);
 

@@ -22,7 +22,7 @@ const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const problemsOf = (store) => store.problems.get().map(({ name, fault }) => `${name} ${fault}`);
 
 async function open(storage) {
-  const store = await openStore(storage, 'metric');
+  const store = await openStore(storage, () => 'metric');
   await settle();
   return store;
 }

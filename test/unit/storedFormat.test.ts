@@ -5,7 +5,7 @@ import version1 from '../fixtures/stored-v1.json';
 import { createMemoryStorage } from '../stand-ins/storage';
 import { diskFrom, keyOf } from '../support/stored';
 
-const NAMES = Object.keys(recordTypes('metric'));
+const NAMES = Object.keys(recordTypes(() => 'metric'));
 const dataOf = (name) => version1[keyOf(name)].data;
 
 // While the fixture's dish is still under way.
@@ -21,7 +21,7 @@ test('the version 1 fixture has every key and every optional field', () => {
 
 test('what version 1 stored opens whole, and is left unchanged', async () => {
   const storage = createMemoryStorage(diskFrom(version1));
-  const store = await openStore(storage, 'metric');
+  const store = await openStore(storage, () => 'metric');
   await jest.runAllTimersAsync();
   expect(NAMES.map((name) => store[name].get())).toEqual(NAMES.map(dataOf));
   expect(store.problems.get()).toEqual([]);
@@ -30,7 +30,7 @@ test('what version 1 stored opens whole, and is left unchanged', async () => {
 
 test('this release writes version 1', async () => {
   const storage = createMemoryStorage();
-  const store = await openStore(storage, 'metric');
+  const store = await openStore(storage, () => 'metric');
   NAMES.forEach((name) => store[name].update(() => dataOf(name)));
   await jest.runAllTimersAsync();
   expect(storage.disk).toEqual(diskFrom(version1));
