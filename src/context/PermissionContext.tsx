@@ -10,8 +10,11 @@ function trackPermission(notifications: NotificationService) {
   return {
     get,
     subscribe,
-    async check() {
-      set(await notifications.permission());
+    async refreshStatus() {
+      const systemStatus = await notifications.permission();
+      // Android 13+ still reports `askable` after the first refusal, which must remain `denied`.
+      if (systemStatus === 'askable' && get() === 'denied') return;
+      set(systemStatus);
     },
     /** Resolves to whether notifications may be shown. */
     async ask() {

@@ -66,9 +66,12 @@ export function hasRoomFor(reminders: readonly Reminder[], id: string): boolean 
   return countOn(reminders.filter((other) => other.id !== id)) < MAX_REMINDERS_ON;
 }
 
-/** A stored `HH:mm` as a date, for pickers and formatting, on a day when no clocks changed. */
-export function timeAsDate(time: string): Date {
-  return new Date(2001, 0, 15, Number(time.slice(0, 2)), Number(time.slice(3)));
+/**
+ * Converts `time` (`HH:mm`) to a Date for pickers and formatting. The day has no DST transition, and
+ * is in the future so that Hermes and the native picker both apply the zone's current UTC offset.
+ */
+export function parseTime(time: string): Date {
+  return new Date(2036, 0, 15, Number(time.slice(0, 2)), Number(time.slice(3)));
 }
 
 export function timeOf(date: Date): string {
@@ -76,7 +79,7 @@ export function timeOf(date: Date): string {
 }
 
 export function timeText(time: string, uses24HourClock: boolean): string {
-  return uses24HourClock ? time : format(timeAsDate(time), 'h:mm a');
+  return uses24HourClock ? time : format(parseTime(time), 'h:mm a');
 }
 
 const NAMED_WEEKS: Record<string, string> = {

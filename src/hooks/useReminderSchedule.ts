@@ -1,7 +1,7 @@
 import { useServices } from '../context/ServicesContext';
 import { PREMIUM_TOOL } from '../domain/access';
 import type { Reminder } from '../domain/records';
-import { notificationId, REMINDER_ID_PREFIX, timeAsDate } from '../domain/reminders';
+import { notificationId, REMINDER_ID_PREFIX, parseTime } from '../domain/reminders';
 import type { WeeklyMessage } from '../services/notifications';
 import { useIsLocked } from './useAccess';
 import { useRecords } from './useRecords';
@@ -14,7 +14,7 @@ const BY_TARGET = {
 };
 
 function messagesOf({ id, time, weekdays, label, target }: Reminder): WeeklyMessage[] {
-  const at = timeAsDate(time);
+  const at = parseTime(time);
   return weekdays.map((weekday) => ({
     id: notificationId(id, weekday),
     title: label,
@@ -30,9 +30,9 @@ export function useReminderSchedule() {
   const locked = useIsLocked()(PREMIUM_TOOL);
   const reminders = useRecords('reminders').filter(({ enabled }) => enabled && !locked);
   useSchedule({
-    prefix: REMINDER_ID_PREFIX,
+    idPrefix: REMINDER_ID_PREFIX,
     messages: reminders.flatMap(messagesOf),
-    send: (message) => notifications.scheduleWeekly(message),
-    failure: 'Your phone did not schedule a reminder. Close Sorrel and open it to try again.',
+    scheduleMessage: (message) => notifications.scheduleWeekly(message),
+    errorText: 'Your phone did not schedule a reminder. Close Sorrel and open it to try again.',
   });
 }

@@ -7,28 +7,36 @@ import { showToast } from '../services/toast';
 import { useAppInFront } from './useAppInFront';
 import { usePermission } from './usePermission';
 
-interface Family<Message> {
-  prefix: string;
+interface UseScheduleOptions<Message> {
+  idPrefix: string;
   messages: readonly Message[];
-  send: (message: Message) => Promise<void>;
-  /** What to tell the user if the system refuses. */
-  failure: string;
+  scheduleMessage: (message: Message) => Promise<void>;
+  /** Shown in a toast if scheduling rejects. */
+  errorText: string;
 }
 
-/** Keeps what the system has scheduled in line with `messages`: on change, at launch and on return. */
-export function useSchedule<Message extends { id: string }>(family: Family<Message>) {
-  const { prefix, messages, send, failure } = family;
+/** Synchronizes the scheduled notifications with `messages`, on change and on each foreground. */
+export function useSchedule<Message extends { id: string }>(options: UseScheduleOptions<Message>) {
+  const { idPrefix, messages, scheduleMessage, errorText } = options;
   const { notifications } = useServices();
-  const { isLoaded } = useStore();
+  const { isLoaded: isStoreLoaded } = useStore();
   const permission = usePermission();
-  const inFront = useAppInFront();
-  const [align] = useState(() => createSchedule(notifications, prefix, send, isLoaded));
-
-  const alignNow = useEffectEvent(() =>
-    align(permission === 'granted' ? messages : []).catch(() => showToast(failure)),
+  const isForeground = useAppInFront();
+  const [schedule] = useState(() =>
+    createSchedule({ notifications, idPrefix, scheduleMessage, isStoreLoaded }),
   );
-  const content = JSON.stringify(messages);
+
+  const runUpdate = useEffectEvent((updateSchedule: typeof schedule.syncMessages) => {
+    if (permission === undefined) return;
+    updateSchedule(permission === 'granted' ? messages : []).catch(() => showToast(errorText));
+  });
+
+  // Android fixes an alarm's instant and exactness when it is scheduled. The time zone and the
+  // exact-alarm permission can both change while the app is in the background.
   useEffect(() => {
-    if (permission) void alignNow();
-  }, [content, permission, inFront]);
+    if (isForeground) runUpdate(schedule.rescheduleMessages);
+  }, [isForeground, permission, schedule]);
+
+  const messagesJson = JSON.stringify(messages);
+  useEffect(() => runUpdate(schedule.syncMessages), [messagesJson, permission, schedule]);
 }

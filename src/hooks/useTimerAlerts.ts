@@ -53,11 +53,11 @@ export function useTimerAlerts() {
   const alerts = useTimers().flatMap(alertFor);
   useChime(alerts);
   useSchedule({
-    prefix: PREFIX,
+    idPrefix: PREFIX,
     messages: alerts,
-    async send(alert) {
+    async scheduleMessage(alert) {
       if (alert.at > Date.now()) await notifications.scheduleAt(alert);
     },
-    failure: 'Your phone did not set the timer’s alert. Keep Sorrel open to hear it.',
+    errorText: 'Your phone did not set the timer’s alert. Keep Sorrel open to hear it.',
   });
 }

@@ -16,7 +16,7 @@ export function useUpkeep() {
 
   useEffect(() => onEveryMinute(endIdleCooking), [endIdleCooking]);
   useEffect(() => {
-    if (inFront) void permission.check();
+    if (inFront) void permission.refreshStatus();
   }, [inFront, permission]);
   useEntitlementSync();
   useTimerAlerts();

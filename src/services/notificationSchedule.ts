@@ -1,42 +1,55 @@
 import type { NotificationService } from './notifications';
+import { createTaskQueue } from './taskQueue';
 
-/**
- * Keeps one family of notifications, those whose ids start with `prefix`, in line with a wanted
- * list. The first call sends everything afresh and cancels strays; later calls touch only changes.
- * Until the list `isComplete`, what looks like a stray may be wanted, and is left alone.
- */
-export function createSchedule<Message extends { id: string }>(
-  notifications: NotificationService,
-  prefix: string,
-  send: (message: Message) => Promise<void>,
-  isComplete: () => boolean,
-): (wanted: readonly Message[]) => Promise<void> {
-  const sent = new Map<string, string>();
-  let previous: Promise<unknown> = Promise.resolve();
+interface ScheduleOptions<Message> {
+  notifications: NotificationService;
+  /** The schedule owns every notification whose id starts with this prefix. */
+  idPrefix: string;
+  scheduleMessage: (message: Message) => Promise<void>;
+  /** While false, `expectedMessages` may be incomplete, so unknown ids are not canceled. */
+  isStoreLoaded: () => boolean;
+}
 
-  // Android arms an alarm for an instant, so the same message is a new one in another time zone.
-  const fingerprint = (message?: Message) =>
-    JSON.stringify([message, new Date().getTimezoneOffset()]);
+/** Synchronizes the operating system's scheduled notifications with a list of messages. */
+export function createSchedule<Message extends { id: string }>(options: ScheduleOptions<Message>) {
+  const { notifications, idPrefix, scheduleMessage, isStoreLoaded } = options;
+  /** The JSON of each message that this process has scheduled. */
+  const scheduledJsonById = new Map<string, string>();
+  const enqueueTask = createTaskQueue();
 
-  async function align(wanted: readonly Message[]) {
-    const scheduled = isComplete() ? await notifications.scheduledIds() : [];
-    const pending = scheduled.filter((id) => id.startsWith(prefix));
-    for (const id of new Set([...pending, ...sent.keys()])) {
-      const message = wanted.find((each) => each.id === id);
-      const outdated = sent.has(id) && sent.get(id) !== fingerprint(message);
-      if (message && !outdated) continue;
+  async function cancelStaleNotifications(expectedMessages: readonly Message[]) {
+    const systemIds = isStoreLoaded() ? await notifications.scheduledIds() : [];
+    const ownedIds = systemIds.filter((id) => id.startsWith(idPrefix));
+    for (const id of new Set([...ownedIds, ...scheduledJsonById.keys()])) {
+      const expectedMessage = expectedMessages.find((message) => message.id === id);
+      const hasChanged =
+        scheduledJsonById.has(id) && scheduledJsonById.get(id) !== JSON.stringify(expectedMessage);
+      if (expectedMessage && !hasChanged) continue;
       await notifications.cancel(id);
-      sent.delete(id);
-    }
-    for (const message of wanted.filter(({ id }) => !sent.has(id))) {
-      await send(message);
-      sent.set(message.id, fingerprint(message));
+      scheduledJsonById.delete(id);
     }
   }
 
-  return (wanted) => {
-    const aligned = previous.then(() => align(wanted));
-    previous = Promise.allSettled([aligned]);
-    return aligned;
+  async function scheduleMessages(messages: readonly Message[]) {
+    for (const message of messages) {
+      await scheduleMessage(message);
+      scheduledJsonById.set(message.id, JSON.stringify(message));
+    }
+  }
+
+  return {
+    /** Cancels stale notifications, then schedules the new and changed `expectedMessages`. */
+    syncMessages: (expectedMessages: readonly Message[]) =>
+      enqueueTask(async () => {
+        await cancelStaleNotifications(expectedMessages);
+        await scheduleMessages(expectedMessages.filter(({ id }) => !scheduledJsonById.has(id)));
+      }),
+
+    /** Like `syncMessages`, but also schedules the unchanged messages again. */
+    rescheduleMessages: (expectedMessages: readonly Message[]) =>
+      enqueueTask(async () => {
+        await cancelStaleNotifications(expectedMessages);
+        await scheduleMessages(expectedMessages);
+      }),
   };
 }

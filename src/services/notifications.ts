@@ -21,6 +21,8 @@ import {
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { createTaskQueue } from './taskQueue';
+
 export type Permission = 'granted' | 'askable' | 'denied';
 
 interface Message {
@@ -129,22 +131,16 @@ async function behaviorInFront({ request }: Notification): Promise<NotificationB
 }
 
 export function createLocalNotifications(): NotificationService {
-  let lastTask: Promise<unknown> = Promise.resolve();
+  // Scheduling takes several native calls. The queue keeps a later `cancel` from running between them.
+  const enqueueTask = createTaskQueue();
   let lastTap: string | undefined;
-
-  /** Scheduling takes several native calls, and a cancel made after it must not overtake it. */
-  function inOrder<Result>(task: () => Promise<Result>) {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  }
 
   return {
     permission,
     requestPermission,
 
     scheduleWeekly: (message) =>
-      inOrder(() =>
+      enqueueTask(() =>
         schedule(message, {
           type: SchedulableTriggerInputTypes.WEEKLY,
           channelId: REMINDERS_CHANNEL,
@@ -156,7 +152,7 @@ export function createLocalNotifications(): NotificationService {
       ),
 
     scheduleAt: (message) =>
-      inOrder(() =>
+      enqueueTask(() =>
         schedule(message, {
           type: SchedulableTriggerInputTypes.DATE,
           channelId: TIMERS_CHANNEL,
@@ -165,13 +161,13 @@ export function createLocalNotifications(): NotificationService {
       ),
 
     cancel: (id) =>
-      inOrder(async () => {
+      enqueueTask(async () => {
         await cancelScheduledNotificationAsync(id);
         await dismissNotificationAsync(id);
       }),
 
     async scheduledIds() {
-      const requests = await inOrder(() => getAllScheduledNotificationsAsync());
+      const requests = await enqueueTask(() => getAllScheduledNotificationsAsync());
       return requests.map(({ identifier }) => identifier);
     },
 

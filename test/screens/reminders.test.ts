@@ -96,18 +96,11 @@ test('at launch, what the phone has scheduled is brought into line with what is 
   ]);
 });
 
-test('after travel, a reminder is set again for the same wall-clock time', async () => {
+test('a reminder is rescheduled at the same local time on each foreground', async () => {
   const phone = await phoneWith(MARKET).launch();
   const scheduleWeekly = jest.spyOn(phone.notifications, 'scheduleWeekly');
   await phone.leaveApp();
   await phone.returnToApp();
-  expect(scheduleWeekly).not.toHaveBeenCalled();
-
-  await phone.leaveApp();
-  const abroad = new Date().getTimezoneOffset() + 300;
-  const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(abroad);
-  await phone.returnToApp();
-  zone.mockRestore();
   expect(scheduleWeekly.mock.calls).toMatchObject([[{ weekday: 6, hour: 9, minute: 30 }]]);
 });
 
@@ -130,6 +123,19 @@ describe('permission is checked again on return', () => {
     expect(banner()).toBeNull();
     await tap(/^Go shopping/, 'switch');
     expect(scheduled(phone)).toHaveLength(2);
+  });
+
+  test('and a refusal keeps the banner when the system reports `askable`', async () => {
+    const notifications = createFakeNotifications({ answer: 'denied' });
+    notifications.setPermission('askable');
+    const phone = await launch('/reminders', { disk: buyer(), notifications });
+    await tap('A shopping reminder');
+    await tap('Save');
+
+    await phone.leaveApp();
+    notifications.setPermission('askable');
+    await phone.returnToApp();
+    expect(banner()).toBeOnTheScreen();
   });
 
   test('so the banner appears once it has been taken away', async () => {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { dateText, localDate, mondayAfter } from '../../src/domain/calendar';
 import { currentDay, dateOfDay, startDateFor, startsText } from '../../src/domain/currentDay';
-import { timeAsDate, timeOf } from '../../src/domain/reminders';
+import { parseTime, timeOf } from '../../src/domain/reminders';
 import { SEEDED } from '../support/fixtures';
 
 const dayAt = (startDate, instant) => currentDay(startDate, localDate(new Date(instant)), []);
@@ -85,6 +85,6 @@ describe.each([
 
   test('a reminder keeps its wall-clock time, even one that a clock change skips', () => {
     const times = ['00:00', '02:30', '23:59'];
-    expect(times.map((time) => timeOf(timeAsDate(time)))).toEqual(times);
+    expect(times.map((time) => timeOf(parseTime(time)))).toEqual(times);
   });
 });

@@ -8,7 +8,7 @@ import { FieldError, TextField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
 import { withMember } from '../../domain/lists';
 import { REMINDER_TARGETS } from '../../domain/records';
-import { type ReminderDraft, timeAsDate, timeOf, timeText, WEEKDAYS } from '../../domain/reminders';
+import { type ReminderDraft, parseTime, timeOf, timeText, WEEKDAYS } from '../../domain/reminders';
 import { capitalize } from '../../domain/words';
 
 const TARGET_OPTIONS = REMINDER_TARGETS.map((value) => ({ value, label: capitalize(value) }));
@@ -27,7 +27,7 @@ export function ReminderFields({ control }: { control: Control<ReminderDraft> })
         <DateTimeInput
           mode="time"
           label="Time"
-          value={timeAsDate(time.value)}
+          value={parseTime(time.value)}
           text={timeText(time.value, locale.uses24HourClock())}
           onChange={(date) => time.onChange(timeOf(date))}
         />
