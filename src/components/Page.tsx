@@ -4,17 +4,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../constants/layout';
+import { useColumnPadding, useFooterPadding } from '../hooks/useSpacing';
 import { BackButton } from './BackButton';
-import { Column, Frame, type FrameProps, useColumnPadding, useFooterPadding } from './Frame';
+import { Column } from './Column';
+import { Frame, type FrameProps } from './Frame';
 import { TimerTray } from './TimerTray';
 
 interface ScrollingProps {
   /** Uses the room of a wide window instead of one column. */
-  broad?: boolean;
+  isWide?: boolean;
   children: ReactNode;
 }
 
-function Scrolling({ broad, paddingTop, children }: ScrollingProps & { paddingTop: number }) {
+function Scrolling({ isWide, paddingTop, children }: ScrollingProps & { paddingTop: number }) {
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   return (
@@ -22,7 +24,7 @@ function Scrolling({ broad, paddingTop, children }: ScrollingProps & { paddingTo
       ref={scrollView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, useColumnPadding(broad), { paddingTop }]}
+      contentContainerStyle={[styles.content, useColumnPadding(isWide), { paddingTop }]}
     >
       {children}
     </ScrollView>
@@ -46,20 +48,20 @@ interface PageProps extends ScrollingProps, Pick<FrameProps, 'ground'> {
 }
 
 /** A scrolling screen that covers the tabs. */
-export function Page({ ground, withoutBack, footer, broad, children }: PageProps) {
+export function Page({ ground, withoutBack, footer, isWide, children }: PageProps) {
   const { bottom } = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
   return (
     <Frame ground={ground}>
       {!withoutBack && (
-        <Column broad={broad}>
+        <Column isWide={isWide}>
           <BackButton style={styles.back} />
         </Column>
       )}
-      <Scrolling broad={broad} paddingTop={withoutBack ? space.l : space.xs}>
+      <Scrolling isWide={isWide} paddingTop={withoutBack ? space.l : space.xs}>
         {children}
       </Scrolling>
-      <TimerTray broad={broad} />
+      <TimerTray isWide={isWide} />
       {footer ? (
         <Column style={footerPadding}>{footer}</Column>
       ) : (

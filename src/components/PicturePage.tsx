@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, space, TARGET, WIDE_WIDTH } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { useTimers } from '../hooks/useCooking';
+import { useColumnInset, useFooterPadding } from '../hooks/useSpacing';
 import { themedStyles } from '../hooks/useTheme';
-import { Frame, useColumnInset, useFooterPadding } from './Frame';
+import { Frame } from './Frame';
 import { Row, Stack } from './Stack';
 import { TimerChips } from './TimerTray';
 

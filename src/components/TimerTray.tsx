@@ -2,7 +2,7 @@ import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-na
 
 import { space } from '../constants/layout';
 import { type DishTimer, useTimers } from '../hooks/useCooking';
-import { useColumnPadding } from './Frame';
+import { useColumnPadding } from '../hooks/useSpacing';
 import { TimerChip } from './TimerChip';
 
 interface TimerChipsProps {
@@ -36,8 +36,8 @@ export function TimerChips({ timers, style }: TimerChipsProps) {
 }
 
 /** Every timer, along the foot of a screen. */
-export function TimerTray({ broad }: { broad?: boolean }) {
-  return <TimerChips timers={useTimers()} style={[styles.tray, useColumnPadding(broad)]} />;
+export function TimerTray({ isWide }: { isWide?: boolean }) {
+  return <TimerChips timers={useTimers()} style={[styles.tray, useColumnPadding(isWide)]} />;
 }
 
 const styles = StyleSheet.create({

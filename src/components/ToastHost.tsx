@@ -7,7 +7,7 @@ import { useLayout } from '../context/LayoutContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles } from '../hooks/useTheme';
 import { hideToast, type ToastExtras } from '../services/toast';
-import { Column } from './Frame';
+import { Column } from './Column';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 

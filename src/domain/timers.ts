@@ -36,7 +36,7 @@ export function extended(timer: Timer, now: number): Timer {
 }
 
 /** "8:00", "1:05:00". */
-export function clockText(seconds: number): string {
+function formatClock(seconds: number): string {
   const twoDigits = (value: number) => String(value % 60).padStart(2, '0');
   const minutes = Math.floor(seconds / 60);
   const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes)}`;
@@ -56,7 +56,7 @@ export function durationText(seconds: number): string {
 /** What a timer reads: "3:00", then "Finished", then "Finished 1 min ago". */
 export function timerText(timer: Timer, now: number): string {
   const left = remainingMs(timer, now);
-  if (left > 0) return clockText(Math.ceil(left / SECOND_MS));
+  if (left > 0) return formatClock(Math.ceil(left / SECOND_MS));
   const minutesAgo = Math.floor(-left / MINUTE_MS);
   return minutesAgo > 0 ? `Finished ${durationText(minutesAgo * 60)} ago` : 'Finished';
 }

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Frame, useFooterPadding } from '../../components/Frame';
+import { Column } from '../../components/Column';
+import { Frame } from '../../components/Frame';
 import { RecipeGate } from '../../components/RecipeGate';
 import { Stack } from '../../components/Stack';
 import { StayAwake } from '../../components/StayAwake';
@@ -17,6 +18,7 @@ import { useCooking, useCookingActions, useTimers } from '../../hooks/useCooking
 import { useDish, useRecipe } from '../../hooks/useDish';
 import { usePreference } from '../../hooks/usePreference';
 import { useProgressActions } from '../../hooks/useProgressActions';
+import { useFooterPadding } from '../../hooks/useSpacing';
 import type { StackParams, StackScreenProps } from '../../navigation/routes';
 import { CookHeader, DishName } from './CookHeader';
 import { GatherSheet } from './GatherSheet';
@@ -83,7 +85,7 @@ function CookMode({ recipe, params }: CookModeProps) {
   return (
     <Frame ground="card">
       <StayAwake />
-      <Column broad={wide} style={[footerPadding, styles.fill, { gap: space[gap] }]}>
+      <Column isWide={wide} style={[footerPadding, styles.fill, { gap: space[gap] }]}>
         <CookHeader dish={dish} step={order} onShowIngredients={() => setGathering(true)} />
         <Stack fill gap={roomy ? 'm' : gap} style={roomy && styles.beside}>
           {!roomy && chips}

@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Frame, useColumnPadding } from '../../components/Frame';
+import { Frame } from '../../components/Frame';
 import { space } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useColumnPadding } from '../../hooks/useSpacing';
 
 interface CrashPageProps {
   onRetry: () => void;

@@ -14,7 +14,7 @@ export function DayScreen({ route }: StackScreenProps<'Day'>) {
   const startDate = usePreference('startDate');
   const { roomy } = useLayout();
   return (
-    <Page key={day.number} broad={roomy}>
+    <Page key={day.number} isWide={roomy}>
       <DayHeader day={day} caption={startDate && dateText(dateOfDay(day.number, startDate))} />
       <DayPlan day={day} />
     </Page>

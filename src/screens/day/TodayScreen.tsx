@@ -28,7 +28,7 @@ export function TodayScreen() {
   return (
     <>
       {/* The key starts a new day, and the finish, at the top of the page. */}
-      <TabPage key={finished ? 'finished' : day.number} broad={roomy}>
+      <TabPage key={finished ? 'finished' : day.number} isWide={roomy}>
         <DayHeader day={day} caption={dateText(today)} />
         {finished ? (
           <FinishCard onFreshStart={() => setResetting(true)} />

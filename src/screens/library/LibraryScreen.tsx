@@ -3,10 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Frame, useColumnInset } from '../../components/Frame';
+import { Frame } from '../../components/Frame';
 import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
 import type { Found } from '../../domain/search';
+import { useColumnInset } from '../../hooks/useSpacing';
 import type { TabScreenProps } from '../../navigation/routes';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryRow, ROW_MARGIN } from './LibraryRow';

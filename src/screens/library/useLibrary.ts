@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import { useCookbook } from '../../context/CookbookContext';
-import { isLocked } from '../../domain/access';
 import type { MealType } from '../../domain/content';
 import { resolveRecipe } from '../../domain/resolveRecipe';
 import { createSearch, type Found } from '../../domain/search';
+import { useIsLocked } from '../../hooks/useAccess';
 import { useSelected } from '../../hooks/useRecords';
 import { useSwaps } from '../../hooks/useSwaps';
 
@@ -19,18 +19,18 @@ export const NO_FILTERS: Filters = { query: '', savedOnly: false };
 function useSearch() {
   const cookbook = useCookbook();
   const swaps = useSwaps();
-  const premium = useSelected('entitlement', (entitlement) => entitlement.premium);
+  const isLocked = useIsLocked();
   return useMemo(() => {
     const entries = [...cookbook.recipes.values()].map((recipe) => ({
       recipe,
-      locked: isLocked(recipe, { premium }),
+      locked: isLocked(recipe),
       ingredients: resolveRecipe(cookbook, recipe, recipe.baseServings, swaps).lines.map(
         ({ ingredient }) => ingredient,
       ),
     }));
     entries.sort((a, b) => Number(a.locked) - Number(b.locked));
     return createSearch(entries, [...cookbook.ingredients.values()]);
-  }, [cookbook, premium, swaps]);
+  }, [cookbook, isLocked, swaps]);
 }
 
 /** The recipes that pass the filters, best match first. */

@@ -15,7 +15,7 @@ export function OverviewScreen() {
   const current = useCurrentDay();
   const { roomy } = useLayout();
   return (
-    <TabPage broad={roomy}>
+    <TabPage isWide={roomy}>
       <Heading level={1}>Your reset</Heading>
       <SummaryCard />
       <Columns gap="m">
