@@ -1,46 +1,25 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../constants/layout';
-import { useColumnPadding, useFooterPadding } from '../hooks/useSpacing';
+import { useFooterPadding } from '../hooks/useSpacing';
 import { BackButton } from './BackButton';
 import { Column } from './Column';
 import { Frame, type FrameProps } from './Frame';
+import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 import { TimerTray } from './TimerTray';
 
-interface ScrollingProps {
-  /** Uses the room of a wide window instead of one column. */
-  isWide?: boolean;
-  children: ReactNode;
-}
-
-function Scrolling({ isWide, paddingTop, children }: ScrollingProps & { paddingTop: number }) {
-  const scrollView = useRef<ScrollView>(null);
-  useScrollToTop(scrollView);
-  return (
-    <ScrollView
-      ref={scrollView}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, useColumnPadding(isWide), { paddingTop }]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 /** A scrolling screen above the tab bar. */
-export function TabPage(props: ScrollingProps) {
+export function TabPage(props: ScrollContentProps) {
   return (
     <Frame>
-      <Scrolling {...props} paddingTop={space.m} />
+      <ScrollContent {...props} paddingTop={space.m} />
     </Frame>
   );
 }
 
-interface PageProps extends ScrollingProps, Pick<FrameProps, 'ground'> {
+interface PageProps extends ScrollContentProps, Pick<FrameProps, 'ground'> {
   /** For a screen with nothing behind it. */
   withoutBack?: boolean;
   /** Buttons that stay in view. */
@@ -48,7 +27,7 @@ interface PageProps extends ScrollingProps, Pick<FrameProps, 'ground'> {
 }
 
 /** A scrolling screen that covers the tabs. */
-export function Page({ ground, withoutBack, footer, isWide, children }: PageProps) {
+export function Page({ ground, withoutBack, footer, isWide, inputRef, children }: PageProps) {
   const { bottom } = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
   return (
@@ -58,9 +37,13 @@ export function Page({ ground, withoutBack, footer, isWide, children }: PageProp
           <BackButton style={styles.back} />
         </Column>
       )}
-      <Scrolling isWide={isWide} paddingTop={withoutBack ? space.l : space.xs}>
+      <ScrollContent
+        isWide={isWide}
+        inputRef={inputRef}
+        paddingTop={withoutBack ? space.l : space.xs}
+      >
         {children}
-      </Scrolling>
+      </ScrollContent>
       <TimerTray isWide={isWide} />
       {footer ? (
         <Column style={footerPadding}>{footer}</Column>
@@ -72,6 +55,5 @@ export function Page({ ground, withoutBack, footer, isWide, children }: PageProp
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.m, paddingBottom: space.l },
   back: { alignSelf: 'flex-start', marginLeft: -space.s, marginTop: space.xs },
 });

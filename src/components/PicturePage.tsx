@@ -108,6 +108,7 @@ export function PicturePage({
           <View style={[footer ? styles.footer : null, footerPadding, sides]}>{footer}</View>
         </Stack>
       </View>
+      <View style={[styles.statusBarScrim, { height: top }]} />
     </Frame>
   );
 }
@@ -122,6 +123,15 @@ const useStyles = themedStyles((colors) => ({
   },
   absent: { display: 'none' },
   bar: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
+  // Keeps the status bar text legible over both light and dark pictures.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.page,
+    opacity: 0.6,
+  },
   solidBar: {
     backgroundColor: colors.page,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,8 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { Heading } from './Text';
+
+const CLOSE_TIMEOUT_MS = 2 * MOTION_MS;
 
 interface SheetProps {
   eyebrow: string;
@@ -57,10 +59,19 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
   const { width, gutter, cramped } = useLayout();
-  const close = () => sheet.current?.close();
+  const [isClosing, setIsClosing] = useState(false);
+  const closeSheet = () => sheet.current?.close();
+
+  // BottomSheet skips its own `onClose` if a layout change interrupts the closing animation, which
+  // would leave a transparent Modal blocking input. This timeout does not depend on the animation.
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timeout = setTimeout(onClose, CLOSE_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [isClosing, onClose]);
 
   return (
-    <Overlay label={title} onClose={close}>
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <BottomSheet
           ref={sheet}
@@ -74,6 +85,7 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2 - gutter) }}
+          onAnimate={(_fromIndex, toIndex) => setIsClosing(toIndex === -1)}
           onClose={onClose}
         >
           <BottomSheetScrollView style={corners.sheet}>
@@ -83,18 +95,18 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
                 styles.content,
                 { paddingHorizontal: gutter, paddingBottom: bottom + space.m },
               ]}
-              onAccessibilityEscape={close}
+              onAccessibilityEscape={closeSheet}
             >
               <Row gap="xs">
                 <Stack fill gap="xxs">
                   <Eyebrow label={eyebrow} />
                   {!cramped && <Heading>{title}</Heading>}
                 </Stack>
-                <IconButton glyph={X} label="Close" style={styles.close} onPress={close} />
+                <IconButton glyph={X} label="Close" style={styles.close} onPress={closeSheet} />
               </Row>
               {cramped && <Heading>{title}</Heading>}
               {children}
-              <Button label={doneLabel} onPress={close} />
+              <Button label={doneLabel} onPress={closeSheet} />
             </Stack>
           </BottomSheetScrollView>
         </BottomSheet>

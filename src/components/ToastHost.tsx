@@ -11,8 +11,9 @@ import { Column } from './Column';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
-/** Clears the tab bar and pinned buttons. */
-const LIFT = 92;
+/** Offsets from the safe area that leave the header buttons, tab bar and footer uncovered. */
+const TOP_OFFSET = 64;
+const BOTTOM_OFFSET = 92;
 
 function Message({ text, undo }: ToastExtras & { text?: string }) {
   const styles = useStyles();
@@ -20,9 +21,11 @@ function Message({ text, undo }: ToastExtras & { text?: string }) {
   return (
     <Column style={styles.column}>
       <View role="status" style={styles.toast}>
-        <Text size="small" tone="page" style={styles.text}>
-          {text}
-        </Text>
+        <View style={styles.text}>
+          <Text size="small" tone="page">
+            {text}
+          </Text>
+        </View>
         {undo && (
           <TextLink
             label="Undo"
@@ -46,14 +49,14 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { reduceMotion } = useLayout();
   return (
     <Toast
       config={config}
       type="plain"
-      position="bottom"
-      bottomOffset={bottom + LIFT}
+      topOffset={top + TOP_OFFSET}
+      bottomOffset={bottom + BOTTOM_OFFSET}
       swipeable={false}
       animationConfig={{ type: 'timing', duration: reduceMotion ? 0 : MOTION_MS }}
     />

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sun from 'lucide-react-native/icons/sun';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { type Glyph, Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -47,7 +47,8 @@ function Tab({ navigation, name, routeKey, focused }: TabProps) {
 
   return (
     <Touchable
-      role="tab"
+      // iOS has no tab trait, so VoiceOver would announce no role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={name}
       aria-selected={focused}
       style={styles.tab}

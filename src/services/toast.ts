@@ -1,13 +1,22 @@
-import Toast from 'react-native-toast-message';
+import { Keyboard } from 'react-native';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
 
 export interface ToastExtras {
   undo?: () => void;
 }
 
-/** Shows a short confirmation. One that can be undone stays long enough to reach for it. */
-export function showToast(message: string, undo?: () => void) {
+const DURATION_MS = 4000;
+const DURATION_WITH_UNDO_MS = 7000;
+
+/** Shows `message`. `position` defaults to the bottom, or to the top while the keyboard is visible. */
+export function showToast(message: string, undo?: () => void, position?: ToastPosition) {
   const props: ToastExtras = { undo };
-  Toast.show({ type: 'plain', text1: message, visibilityTime: undo ? 7000 : 4000, props });
+  Toast.show({
+    text1: message,
+    position: position ?? (Keyboard.isVisible() ? 'top' : 'bottom'),
+    visibilityTime: undo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+    props,
+  });
 }
 
 export function hideToast() {

@@ -46,3 +46,11 @@ test('errors sit by their fields, and a draft outlasts a rotation and a slip', a
   await app.dialog.button('Discard').click();
   await expect(app.button('Edit Start dinner, 6:00 PM, Meal · Mon')).toBeVisible();
 });
+
+test('the focused label input stays visible when the viewport shrinks', async ({ app, page }) => {
+  await app.open('/reminders/edit', PREMIUM);
+  const labelInput = page.getByRole('textbox', { name: 'Label' });
+  await labelInput.click();
+  await page.setViewportSize({ width: 390, height: 380 });
+  await expect(labelInput).toBeInViewport({ ratio: 1 });
+});

@@ -9,7 +9,7 @@ test.each([
 ])('units start as the device’s %s, and then stay', async (units, label, otherUnits) => {
   const phone = await launch(undefined, { disk: [], units });
   await tap('I understand');
-  await tap('Settings', 'tab');
+  await tap('Settings');
   expect(control(label, 'radio')).toBeChecked();
 
   phone.units = otherUnits;
@@ -19,12 +19,12 @@ test.each([
 
 test('a remount of the root keeps the open screen and the way back from it', async () => {
   const phone = await launch('/today');
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap('Safety notice');
   await phone.remount();
   expect(screen.getByText(/supervising adult/)).toBeOnTheScreen();
   await tap('Go back');
-  expect(control('Settings', 'tab')).toBeSelected();
+  expect(control('Settings')).toBeSelected();
 });
 
 describe('a crash in a screen', () => {

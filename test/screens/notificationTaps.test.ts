@@ -39,8 +39,10 @@ describe.each([
     ['Shopping', 'Market'],
   ])('opens %s', async (tab, title) => {
     await tapNotification(await launchWithReminders('/settings/about'), title);
-    expect(control(tab, 'tab')).toBeSelected();
-    expect(screen.getAllByRole('tab', { name: tab, includeHiddenElements: true })).toHaveLength(1);
+    expect(control(tab)).toBeSelected();
+    expect(screen.getAllByRole('button', { name: tab, includeHiddenElements: true })).toHaveLength(
+      1,
+    );
   });
 
   test('opens its timer’s step, with one way back to Today', async () => {
@@ -50,16 +52,16 @@ describe.each([
     await tapNotification(phone, 'Dal');
     expect(heading('Step 3 of 7')).toBeOnTheScreen();
     await tap('Leave Cook Mode');
-    expect(control('Today', 'tab')).toBeSelected();
+    expect(control('Today')).toBeSelected();
   });
 
   test('does not get past the notice', async () => {
     const phone = await launch(undefined, { disk: [] });
     await leaveBehind(phone, '/shopping');
     await tapNotification(phone, 'Old');
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
     await tap('I understand');
-    expect(control('Today', 'tab')).toBeSelected();
+    expect(control('Today')).toBeSelected();
   });
 
   test('does not get past a lock', async () => {

@@ -40,7 +40,7 @@ test('a meal cooked ahead counts for its own day', async () => {
   while (screen.queryByRole('button', { name: 'Next' })) await tap('Next');
   await tap('Mark meal cooked');
   expect(control('Breakfast cooked', 'checkbox')).not.toBeChecked();
-  await tap('Overview', 'tab');
+  await tap('Overview');
   expect(control(/^Day 5, .*1 of 3 meals cooked/)).toBeOnTheScreen();
 });
 

@@ -55,7 +55,7 @@ describe('the app opens with its good records and the purchase', () => {
     expect(screen.getByText(/^1 of \d+ checked/)).toBeOnTheScreen();
     expect(control('Mark day complete')).toBeDisabled();
 
-    await tap('Library', 'tab');
+    await tap('Library');
     await tap('Saved', 'checkbox');
     expect(screen.getByText('1 recipe')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ test('everything that version 1 stored is on screen', async () => {
   expect(control('8:00', 'timer')).toBeOnTheScreen();
   expect(control('6:30', 'timer')).toBeOnTheScreen();
 
-  await tap('Settings', 'tab');
+  await tap('Settings');
   expect(control('Start date, Wed, Jan 6')).toBeOnTheScreen();
   expect(control('Premium, Unlocked')).toBeOnTheScreen();
   expect(control('Dark', 'radio')).toBeChecked();

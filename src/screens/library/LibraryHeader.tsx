@@ -8,7 +8,8 @@ import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
-import { Heading, Text } from '../../components/Text';
+import { StatusText } from '../../components/StatusText';
+import { Heading } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { MEAL_TYPES } from '../../domain/contentSchema';
 import { capitalize, counted } from '../../domain/words';
@@ -55,9 +56,7 @@ export function LibraryHeader({ filters, count, onChange }: LibraryHeaderProps) 
         />
       </Columns>
       <Row spread wrap gap="xs">
-        <Text aria-live="polite" size="small" tone="quiet">
-          {counted(count, 'recipe')}
-        </Text>
+        <StatusText text={counted(count, 'recipe')} />
         <Chip
           role="checkbox"
           label="Saved"

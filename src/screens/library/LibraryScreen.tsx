@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Frame } from '../../components/Frame';
+import { List } from '../../components/List';
 import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
 import type { Found } from '../../domain/search';
@@ -32,14 +33,12 @@ export function LibraryScreen({ route: { params } }: TabScreenProps<'Library'>) 
 
   return (
     <Frame>
-      <FlashList
+      <List
         ref={list}
         data={found}
         numColumns={roomy ? 2 : 1}
         keyExtractor={({ entry }) => entry.recipe.id}
         renderItem={({ item }) => <LibraryRow entry={item.entry} through={item.through} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: inset - ROW_MARGIN, paddingVertical: space.m }}
         ListHeaderComponent={
           <View style={styles.block}>

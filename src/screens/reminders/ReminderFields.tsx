@@ -1,4 +1,6 @@
+import type { Ref } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { Chip, ChipChoice } from '../../components/Chip';
 import { DateTimeInput } from '../../components/DateTimeInput';
@@ -13,7 +15,12 @@ import { capitalize } from '../../domain/words';
 
 const TARGET_OPTIONS = REMINDER_TARGETS.map((value) => ({ value, label: capitalize(value) }));
 
-export function ReminderFields({ control }: { control: Control<ReminderDraft> }) {
+interface ReminderFieldsProps {
+  control: Control<ReminderDraft>;
+  labelInputRef: Ref<TextInput>;
+}
+
+export function ReminderFields({ control, labelInputRef }: ReminderFieldsProps) {
   const { locale } = useServices();
   const time = useController({ control, name: 'time' }).field;
   const target = useController({ control, name: 'target' }).field;
@@ -61,6 +68,7 @@ export function ReminderFields({ control }: { control: Control<ReminderDraft> })
       </Section>
       <Section title="Label">
         <TextField
+          ref={labelInputRef}
           label="Label"
           placeholder={capitalize(target.value)}
           value={label.field.value}

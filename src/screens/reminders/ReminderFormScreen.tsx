@@ -1,7 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -53,6 +54,7 @@ function ReminderForm({ params }: { params: StackParams['ReminderForm'] }) {
     defaultValues: existing ?? starterDraft(params?.starter),
   });
   const { isDirty } = useFormState({ control });
+  const labelInputRef = useRef<TextInput>(null);
 
   // Leaves only after a render in which the guard has stood down.
   useEffect(() => {
@@ -67,9 +69,12 @@ function ReminderForm({ params }: { params: StackParams['ReminderForm'] }) {
     })();
 
   return (
-    <Page footer={<Button label="Save" onPress={() => submit(existing?.enabled ?? true)} />}>
+    <Page
+      inputRef={labelInputRef}
+      footer={<Button label="Save" onPress={() => submit(existing?.enabled ?? true)} />}
+    >
       <Heading level={1}>{existing ? 'Edit reminder' : 'New reminder'}</Heading>
-      <ReminderFields control={control} />
+      <ReminderFields control={control} labelInputRef={labelInputRef} />
       {existing && (
         <Button
           small

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type RefObject, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type RefObject, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { FieldError, TextField } from '../../components/TextField';
@@ -14,8 +14,15 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }) 
   const { ownItems } = useStore();
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState<string>();
+  const isBlank = tidy(text) === '';
 
-  function add() {
+  // Android's Back hides the keyboard without blurring, and the list scrolls to a focused input.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => input.current?.blur());
+    return () => subscription.remove();
+  }, [input]);
+
+  function addItem() {
     const reason = refusalOf(ownItems.get(), text);
     setRefusal(reason);
     input.current?.focus();
@@ -37,12 +44,12 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }) 
         submitBehavior="submit"
         blurOnSubmit={false}
         before={<Icon glyph={Plus} size={26} />}
-        after={tidy(text) !== '' && <TextLink label="Add" face="bold" onPress={add} />}
+        after={!isBlank && <TextLink label="Add" face="bold" onPress={addItem} />}
         onChangeText={(typed) => {
           setText(typed);
           setRefusal(undefined);
         }}
-        onSubmitEditing={add}
+        onSubmitEditing={isBlank ? Keyboard.dismiss : addItem}
       />
       <FieldError message={refusal} />
     </View>

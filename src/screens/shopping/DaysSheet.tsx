@@ -6,7 +6,7 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { Section } from '../../components/Eyebrow';
 import { Sheet } from '../../components/Sheet';
 import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { StatusText } from '../../components/StatusText';
 import { TARGET } from '../../constants/layout';
 import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
@@ -72,11 +72,13 @@ export function DaysSheet({ range, onClose }: { range: DayRange; onClose: () => 
             />
           ))}
         </Row>
-        <Text aria-live="polite" size="small" tone="quiet">
-          {anchor === undefined
-            ? 'Tap one day, or a first and a last.'
-            : 'Now tap a last day, if you like.'}
-        </Text>
+        <StatusText
+          text={
+            anchor === undefined
+              ? 'Tap one day, or a first and a last.'
+              : 'Now tap a last day, if you like.'
+          }
+        />
       </Section>
     </Sheet>
   );

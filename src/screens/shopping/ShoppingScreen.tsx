@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Column } from '../../components/Column';
 import { Frame } from '../../components/Frame';
 import { GroupItem } from '../../components/Group';
+import { List } from '../../components/List';
 import { Stack } from '../../components/Stack';
 import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
@@ -77,14 +78,12 @@ export function ShoppingScreen() {
         <ShoppingProgress needs={needs} beside={optionsPinned && options} />
       </Column>
       <Stack fill onLayout={keepFieldInView}>
-        <FlashList
+        <List
           ref={list}
           data={items}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={({ item }) => <ListEntry entry={item} onTick={onTick} onInfo={setInfoId} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={columnPadding}
           onContentSizeChange={keepFieldInView}
           ListHeaderComponent={
