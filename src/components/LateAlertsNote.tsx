@@ -1,4 +1,5 @@
 import { useServices } from '../context/ServicesContext';
+import { useSetPreferences } from '../hooks/usePreference';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -6,6 +7,7 @@ import { TextLink } from './TextLink';
 /** Shows only on phones that delay alerts until the user allows exact alarms. */
 export function LateAlertsNote() {
   const { openAlarmSettings } = useServices().notifications;
+  const setPreferences = useSetPreferences();
   if (!openAlarmSettings) return null;
   return (
     <Row spread gap="xs">
@@ -15,7 +17,10 @@ export function LateAlertsNote() {
       <TextLink
         label="Check"
         aria-label="Check alarm settings"
-        onPress={() => openAlarmSettings()}
+        onPress={() => {
+          setPreferences({ alarmSettingsOpened: true });
+          void openAlarmSettings();
+        }}
       />
     </Row>
   );

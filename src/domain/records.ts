@@ -79,6 +79,8 @@ export const preferencesSchema = z.object({
     .refine(({ first, last }) => first <= last)
     .optional(),
   hideChecked: z.boolean(),
+  /** Set when the user opens Android's exact-alarm setting, whose value the app cannot read. */
+  alarmSettingsOpened: z.boolean().optional(),
 });
 
 export const entitlementSchema = z.object({

@@ -2,6 +2,8 @@ import type { Timer } from './records';
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
+/** When a finished timer chimes, relative to its end, unless it is dismissed first. */
+const CHIME_OFFSETS_MS = [0, 15_000, 30_000, 45_000];
 
 /** A timer set to its full time and not yet running. `resumed` starts it. */
 export function woundTimer(step: number, name: string, seconds: number): Timer {
@@ -15,6 +17,12 @@ export function remainingMs(timer: Timer, now: number): number {
 
 export function hasFinished(timer: Timer, now: number): boolean {
   return remainingMs(timer, now) <= 0;
+}
+
+/** Whether a timer that ends at `endsAt` has a chime in the interval (`lastPollTime`, `now`]. */
+export function isChimeDue(endsAt: number, lastPollTime: number, now: number): boolean {
+  const chimeTimes = CHIME_OFFSETS_MS.map((offsetMs) => endsAt + offsetMs);
+  return chimeTimes.some((chimeTime) => lastPollTime < chimeTime && chimeTime <= now);
 }
 
 export function paused(timer: Timer, now: number): Timer {

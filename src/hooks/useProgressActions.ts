@@ -4,7 +4,8 @@ import { useStore } from '../context/StoreContext';
 import { type Day, dayOf, type Recipe } from '../domain/content';
 import { cookingOf, withCooking, withoutCooking } from '../domain/cooking';
 import { canUnmark, withCompleted, withCooked, withoutCompleted } from '../domain/progress';
-import { slotText } from '../domain/words';
+import { hasFinished } from '../domain/timers';
+import { counted, slotText } from '../domain/words';
 import { showToast } from '../services/toast';
 
 export function useProgressActions() {
@@ -29,7 +30,12 @@ export function useProgressActions() {
       setCooked(recipe, true);
       if (!underWay) return;
       cooking.update((kitchen) => withoutCooking(kitchen, recipe.id));
-      showToast(`${slotText(recipe)} marked cooked`, () => {
+      const activeTimerCount = underWay.timers.filter(
+        (timer) => !hasFinished(timer, Date.now()),
+      ).length;
+      const timerSuffix =
+        activeTimerCount > 0 ? `, and ${counted(activeTimerCount, 'timer')} stopped` : '';
+      showToast(`${slotText(recipe)} marked cooked${timerSuffix}`, () => {
         const now = Date.now();
         setCooked(recipe, wasCooked);
         cooking.update((kitchen) => withCooking(kitchen, underWay, now));

@@ -45,3 +45,14 @@ test('query, filter and scroll position are there on return', async ({ app, page
   await page.setViewportSize({ width: 844, height: 390 });
   await expect(page.getByRole('searchbox')).toHaveValue('oil');
 });
+
+test('the list renders the results after rapid typing and clearing', async ({ app, page }) => {
+  await app.open('/library', PREMIUM);
+  const searchInput = page.getByRole('searchbox');
+  for (const query of ['lentil soup', 'zzzz', 'tofu']) {
+    await searchInput.pressSequentially(query);
+    await searchInput.clear();
+  }
+  await searchInput.pressSequentially('risotto');
+  await expect(app.button(/^Pea and lemon barley risotto/)).toBeVisible();
+});

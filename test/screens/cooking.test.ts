@@ -11,7 +11,7 @@ const GARLIC_STEP = `${DAL}/cook?step=6`;
 const alertTimes = ({ notifications }) => [...notifications.scheduled.values()].map(({ at }) => at);
 
 describe('timers', () => {
-  test('one that ends chimes and vibrates once, and stays until it is dismissed', async () => {
+  test('a timer chimes and vibrates when it ends', async () => {
     const { chime, haptics } = await launch(GARLIC_STEP);
     await tap('Start timer');
     await wait(59 * SECOND);
@@ -20,15 +20,44 @@ describe('timers', () => {
 
     await wait(2 * SECOND);
     expect(chime.play).toHaveBeenCalledTimes(1);
-
-    await tap('Next');
-    await wait(MINUTE);
-    expect(screen.getByText('Finished 1 min ago')).toBeOnTheScreen();
-    expect(chime.play).toHaveBeenCalledTimes(1);
     expect(haptics.alarm).toHaveBeenCalledTimes(1);
+  });
+
+  test('a finished timer chimes four times in total', async () => {
+    const { chime } = await launch(GARLIC_STEP);
+    await tap('Start timer');
+    await wait(3 * MINUTE);
+    expect(chime.play).toHaveBeenCalledTimes(4);
+  });
+
+  test('dismissing a finished timer stops the chime from repeating', async () => {
+    const { chime } = await launch(GARLIC_STEP);
+    await tap('Start timer');
+    await wait(61 * SECOND);
+    await tap('Dismiss timer');
+    await wait(MINUTE);
+    expect(chime.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('a finished timer stays visible on other steps until it is dismissed', async () => {
+    await launch(GARLIC_STEP);
+    await tap('Start timer');
+    await tap('Next');
+    await wait(121 * SECOND);
+    expect(screen.getByText('Finished 1 min ago')).toBeOnTheScreen();
 
     await tap('Dismiss Garlic timer');
     expect(screen.queryByText(/Finished/)).toBeNull();
+  });
+
+  test('the exact-alarm note is hidden after its setting has been opened', async () => {
+    const notifications = createFakeNotifications();
+    notifications.openAlarmSettings = jest.fn(async () => undefined);
+    await launch(GARLIC_STEP, { notifications });
+    await tap('Start timer');
+    await tap('Check alarm settings');
+    expect(notifications.openAlarmSettings).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText(/Alerts can be late/)).toBeNull();
   });
 
   test('one that ended in the background does not ring again on return', async () => {
@@ -95,7 +124,7 @@ describe('timers', () => {
 
     await wait(4 * MINUTE);
     expect(screen.getByText('Finished 1 min ago')).toBeOnTheScreen();
-    expect(phone.chime.play).toHaveBeenCalledTimes(1);
+    expect(phone.chime.play).toHaveBeenCalledTimes(4);
 
     await tap(/^Dal/);
     expect(heading('Step 3 of 7')).toBeOnTheScreen();
@@ -112,6 +141,43 @@ describe('a dish under way', () => {
     expect(control('Dinner cooked', 'checkbox')).toBeChecked();
     expect(screen.queryByText(/Resume/)).toBeNull();
     expect(alertTimes(phone)).toEqual([]);
+  });
+
+  test('reports the timers that marking it cooked has stopped', async () => {
+    await launch(GARLIC_STEP);
+    await tap('Start timer');
+    await tap('Next');
+    await wait(SECOND);
+    await tap('Mark meal cooked');
+    expect(screen.getByText('Day 1 dinner marked cooked, and 1 timer stopped')).toBeOnTheScreen();
+  });
+
+  test('is not marked cooked by a double tap on Next', async () => {
+    await launch(GARLIC_STEP);
+    await tap('Next');
+    await wait(200);
+    await tap('Mark meal cooked');
+    expect(heading('Step 7 of 7')).toBeOnTheScreen();
+  });
+
+  test('is shown again after a second dish, opened from its timer, is marked cooked', async () => {
+    const phone = await launch(GARLIC_STEP);
+    await tap('Start timer');
+    await phone.restart('/recipe/blueberry-oat-pancakes/cook');
+
+    await tap(/^Garlic/);
+    await tap('Next');
+    await wait(SECOND);
+    await tap('Mark meal cooked');
+    expect(heading(/pancakes/)).toBeOnTheScreen();
+    expect(heading(/^Step 1 of/)).toBeOnTheScreen();
+  });
+
+  test('resets to step 1 after 12 idle hours with Cook Mode open', async () => {
+    const phone = await launch(`${DAL}/cook?step=3`);
+    await phone.leaveApp();
+    await phone.returnToApp(12 * HOUR);
+    expect(heading('Step 1 of 7')).toBeOnTheScreen();
   });
 
   test('ends after 12 idle hours in the background', async () => {

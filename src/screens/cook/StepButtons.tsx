@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
+import { useDelayedCondition } from './useDelayedCondition';
 
 interface StepButtonsProps {
   first: boolean;
@@ -14,8 +15,12 @@ interface StepButtonsProps {
   onFinish: () => void;
 }
 
+/** The finish button replaces Next, so it starts disabled to ignore the second tap of a double tap. */
+const FINISH_DELAY_MS = 500;
+
 export function StepButtons({ first, last, onTurn, onFinish }: StepButtonsProps) {
   const { largeText } = useLayout();
+  const canFinish = useDelayedCondition(last, FINISH_DELAY_MS);
   return (
     <Row gap="xs" style={styles.row}>
       <Button
@@ -26,7 +31,12 @@ export function StepButtons({ first, last, onTurn, onFinish }: StepButtonsProps)
         onPress={() => onTurn(-1)}
       />
       {last ? (
-        <Button label="Mark meal cooked" style={styles.forward} onPress={onFinish} />
+        <Button
+          label="Mark meal cooked"
+          disabled={!canFinish}
+          style={styles.forward}
+          onPress={onFinish}
+        />
       ) : (
         <Button
           label="Next"

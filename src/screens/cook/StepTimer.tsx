@@ -6,11 +6,14 @@ import type { ResolvedStep } from '../../domain/resolveRecipe';
 import { woundTimer } from '../../domain/timers';
 import { useCooking } from '../../hooks/useCooking';
 import { usePermission } from '../../hooks/usePermission';
+import { usePreference } from '../../hooks/usePreference';
 import { StartedTimer, WaitingTimer } from './TimerPanel';
 
 /** Says when a timer cannot be relied on to ring with the app in the background. */
 function BackgroundCaveat() {
-  if (usePermission() !== 'denied') return <LateAlertsNote />;
+  const permission = usePermission();
+  const alarmSettingsOpened = usePreference('alarmSettingsOpened');
+  if (permission !== 'denied') return alarmSettingsOpened ? null : <LateAlertsNote />;
   return (
     <Text role="status" size="caption" tone="quiet">
       Notifications are off, so keep Sorrel open to hear this timer.

@@ -89,15 +89,16 @@ export function StartedTimer({ recipeId, timer }: TimerPanelProps) {
     setTimer(timer.step, (now) => change(timer, now));
   const remove = () => removeTimer(timer.step);
 
-  function cancel() {
+  function cancelTimer() {
     remove();
-    showToast(`${timer.name} timer canceled`, () => setTimer(timer.step, () => timer));
+    // At the bottom, the toast would cover this panel's buttons.
+    showToast(`${timer.name} timer canceled`, () => setTimer(timer.step, () => timer), 'top');
   }
 
   return (
     <Panel timer={timer} finished={finished}>
       {!finished && (
-        <IconButton glyph={X} label="Cancel timer" tone="onSelected" onPress={cancel} />
+        <IconButton glyph={X} label="Cancel timer" tone="onSelected" onPress={cancelTimer} />
       )}
       <Touchable style={styles.extend} onPress={apply(extended)}>
         <Text size="small" face="medium" tone="onSelected">
