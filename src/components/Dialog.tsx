@@ -20,19 +20,22 @@ interface DialogProps {
   onCancel: () => void;
 }
 
+/** At a `fontScale` of 1. */
+const MAX_WIDTH = 420;
+
 /** A question with two answers. It shows for as long as it is mounted. */
 export function Dialog(props: DialogProps) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { gutter, reduceMotion } = useLayout();
+  const { gutter, fontScale, reduceMotion } = useLayout();
   return (
     <Overlay label={title} fade={!reduceMotion} onClose={onCancel}>
       <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
         <ScrollView contentContainerStyle={[styles.center, { padding: gutter }]}>
           <Stack
             gap="m"
-            style={[styles.card, { padding: gutter }]}
+            style={[styles.card, { padding: gutter, maxWidth: MAX_WIDTH * fontScale }]}
             onAccessibilityEscape={onCancel}
           >
             <Stack gap="xs">
@@ -61,7 +64,6 @@ const useStyles = themedStyles((colors) => ({
   card: {
     ...corners.note,
     width: '100%',
-    maxWidth: 420,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.page,

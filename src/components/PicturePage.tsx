@@ -12,60 +12,61 @@ import { Row, Stack } from './Stack';
 import { TimerChips } from './TimerTray';
 
 interface PicturePageProps {
-  /** Fills the space that the page gives it. */
+  /** Must fill its parent. */
   picture: ReactNode;
-  /** The picture's height as a share of its width. */
+  /** The picture's height divided by its width. */
   pictureRatio: number;
-  /** Round buttons that float over the picture's top corners. */
+  /** Rendered in a toolbar over the top of `picture`. */
   buttons: ReactNode;
-  /** What laps over the picture. */
+  /** Overlaps the bottom of `picture`. */
   summary: ReactNode;
   footer?: ReactNode;
-  /** Follows the summary, or stands beside it in a wide window. */
+  /** For short `children`: uses one pane in every window except a landscape phone. */
+  preferSinglePane?: boolean;
+  /** Rendered below `summary`, or in a second pane in a wide window. */
   children: ReactNode;
 }
 
-const LAP = 64;
+const SUMMARY_OVERLAP = 64;
 
-/** A screen that opens on a picture, with a page lapping over it. */
-export function PicturePage({
-  picture,
-  pictureRatio,
-  buttons,
-  summary,
-  footer,
-  children,
-}: PicturePageProps) {
+/** A scrolling page with a picture as its header. */
+export function PicturePage(props: PicturePageProps) {
+  const { picture, pictureRatio, buttons, summary, footer, preferSinglePane, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { width, height, wide, gutter } = useLayout();
-  const inset = useColumnInset();
+  const { width, height, wide, short, gutter } = useLayout();
+  const columnInset = useColumnInset();
   const footerPadding = useFooterPadding();
   const timers = useTimers();
   const [pastPicture, setPastPicture] = useState({ side: false, main: false });
 
-  const paneWidth = wide ? Math.min(width, WIDE_WIDTH) / 2 : width;
-  const pictureHeight = Math.min(paneWidth * pictureRatio, height * 0.5);
-  const barHeight = top + TARGET + 2 * space.xs;
-  const sides = { paddingHorizontal: wide ? gutter : inset };
+  const hasTwoPanes = wide && (short || !preferSinglePane);
+  const paneWidth = hasTwoPanes ? Math.min(width, WIDE_WIDTH) / 2 : width;
+  const maxPictureHeight = height * (wide && !hasTwoPanes ? 0.38 : 0.5);
+  const pictureHeight = Math.min(paneWidth * pictureRatio, maxPictureHeight);
+  const toolbarHeight = top + TARGET + 2 * space.xs;
+  const horizontalPadding = { paddingHorizontal: hasTwoPanes ? gutter : columnInset };
+  const opaqueToolbarOffset = Math.max(space.m, pictureHeight - SUMMARY_OVERLAP - toolbarHeight);
 
-  const opening = (
+  const header = (
     <>
-      <View style={{ height: Math.max(pictureHeight, barHeight + LAP + space.m) }}>{picture}</View>
-      <Stack gap="m" style={[styles.lap, sides]}>
+      <View style={{ height: Math.max(pictureHeight, toolbarHeight + SUMMARY_OVERLAP + space.m) }}>
+        {picture}
+      </View>
+      <Stack gap="m" style={[styles.summary, horizontalPadding]}>
         {summary}
       </Stack>
     </>
   );
 
-  const pane = (name: 'side' | 'main', content: ReactNode) => (
+  const renderPane = (paneName: 'side' | 'main', content: ReactNode) => (
     <ScrollView
       tabIndex={0}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => {
-        const past =
-          nativeEvent.contentOffset.y > Math.max(space.m, pictureHeight - LAP - barHeight);
-        if (past !== pastPicture[name]) setPastPicture({ ...pastPicture, [name]: past });
+        const isPast = nativeEvent.contentOffset.y > opaqueToolbarOffset;
+        if (isPast !== pastPicture[paneName])
+          setPastPicture({ ...pastPicture, [paneName]: isPast });
       }}
     >
       {content}
@@ -74,38 +75,43 @@ export function PicturePage({
 
   return (
     <Frame underStatusBar>
-      <View style={styles.panes}>
+      <View style={[styles.panes, hasTwoPanes && styles.twoPanes]}>
         <Row
           spread
           style={[
-            styles.bar,
+            styles.toolbar,
             {
-              width: wide ? '50%' : '100%',
-              height: barHeight,
+              width: hasTwoPanes ? '50%' : '100%',
+              height: toolbarHeight,
               paddingTop: top,
               paddingHorizontal: gutter - space.xxs,
             },
-            pastPicture[wide ? 'side' : 'main'] && styles.solidBar,
+            pastPicture[hasTwoPanes ? 'side' : 'main'] && styles.opaqueToolbar,
           ]}
         >
           {buttons}
         </Row>
-        <Stack fill style={!wide && styles.absent}>
-          {pane('side', wide && opening)}
+        <Stack fill style={!hasTwoPanes && styles.hidden}>
+          {renderPane('side', hasTwoPanes && header)}
         </Stack>
-        {/* This pane is the same view at every width, so it keeps its place through a rotation. */}
-        <Stack fill style={wide && { paddingTop: top }}>
-          {pane(
+        {/* The main pane stays mounted at every width, so a rotation keeps its scroll offset. */}
+        <Stack fill style={hasTwoPanes && { paddingTop: top }}>
+          {renderPane(
             'main',
             <>
-              {!wide && opening}
-              <Stack gap="l" style={[styles.rest, wide && styles.beside, sides]}>
+              {!hasTwoPanes && header}
+              <Stack
+                gap="l"
+                style={[styles.body, hasTwoPanes && styles.twoPaneBody, horizontalPadding]}
+              >
                 {children}
               </Stack>
             </>,
           )}
-          <TimerChips timers={timers} style={[styles.timers, sides]} />
-          <View style={[footer ? styles.footer : null, footerPadding, sides]}>{footer}</View>
+          <TimerChips timers={timers} style={[styles.timers, horizontalPadding]} />
+          <View style={[footer ? styles.footer : null, footerPadding, horizontalPadding]}>
+            {footer}
+          </View>
         </Stack>
       </View>
       <View style={[styles.statusBarScrim, { height: top }]} />
@@ -114,15 +120,16 @@ export function PicturePage({
 }
 
 const useStyles = themedStyles((colors) => ({
-  panes: {
-    flex: 1,
-    flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: WIDE_WIDTH,
+  panes: { flex: 1, flexDirection: 'row', width: '100%' },
+  twoPanes: { alignSelf: 'center', maxWidth: WIDE_WIDTH },
+  hidden: { display: 'none' },
+  toolbar: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
+  opaqueToolbar: {
+    backgroundColor: colors.page,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+    pointerEvents: 'auto',
   },
-  absent: { display: 'none' },
-  bar: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
   // Keeps the status bar text legible over both light and dark pictures.
   statusBarScrim: {
     position: 'absolute',
@@ -132,21 +139,15 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.page,
     opacity: 0.6,
   },
-  solidBar: {
-    backgroundColor: colors.page,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.rule,
-    pointerEvents: 'auto',
-  },
-  lap: {
+  summary: {
     ...corners.page,
-    marginTop: -LAP,
+    marginTop: -SUMMARY_OVERLAP,
     paddingTop: space.l,
     paddingBottom: 20,
     backgroundColor: colors.page,
   },
-  rest: { paddingBottom: space.l },
-  beside: { paddingTop: space.l },
+  body: { paddingBottom: space.l },
+  twoPaneBody: { paddingTop: space.l },
   timers: { paddingVertical: space.xs },
   footer: { borderTopWidth: 1, borderColor: colors.rule },
 }));

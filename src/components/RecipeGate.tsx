@@ -17,6 +17,7 @@ export function RecipeGate({ recipe, children }: { recipe: Recipe; children: Rea
     <PicturePage
       picture={<DishPicture recipe={recipe} version="large" style={StyleSheet.absoluteFill} />}
       pictureRatio={1}
+      preferSinglePane
       buttons={<BackButton disc="page" />}
       summary={<Heading level={1}>{recipe.title}</Heading>}
     >

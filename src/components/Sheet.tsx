@@ -79,6 +79,9 @@ export function Sheet({ eyebrow, title, doneLabel = 'Done', onClose, children }:
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // Over-drag adds padding below the window, which focusing a control can scroll into view.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={top + space.l}
           animationConfigs={{ duration: MOTION_MS }}
           handleComponent={null}

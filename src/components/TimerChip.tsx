@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { corners } from '../constants/layout';
+import { useLayout } from '../context/LayoutContext';
 import { hasFinished } from '../domain/timers';
 import { useTimerReading } from '../hooks/useClock';
 import { type DishTimer, useCookingActions } from '../hooks/useCooking';
@@ -20,6 +21,7 @@ import { Touchable } from './Touchable';
 export function TimerChip({ recipe, timer }: Omit<DishTimer, 'key'>) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { cramped } = useLayout();
   const { set, removeTimer } = useCookingActions(recipe.id);
   const finished = useTimerReading(timer, hasFinished);
   const isPaused = timer.state === 'paused';
@@ -40,7 +42,13 @@ export function TimerChip({ recipe, timer }: Omit<DishTimer, 'key'>) {
         <Text size="small" face="medium">
           {isPaused ? `${timer.name}, paused` : timer.name}
         </Text>
-        <TimerDigits timer={timer} size="small" face="bold" />
+        {finished && cramped ? (
+          <Text size="small" face="bold">
+            Done
+          </Text>
+        ) : (
+          <TimerDigits timer={timer} size="small" face="bold" />
+        )}
       </Touchable>
       {finished && (
         <IconButton

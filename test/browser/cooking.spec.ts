@@ -115,3 +115,22 @@ test('a dish under way offers Resume, and can be started over', async ({ app }) 
   await expect(app.heading('Step 1 of 7')).toBeVisible();
   await expect(app.button('Start timer')).toBeVisible();
 });
+
+test('the Start over dialog stays open through a rotation', async ({ app, page }) => {
+  await app.open('/recipe/red-lentil-dal');
+  await app.button('Cook').click();
+  await app.button('Leave Cook Mode').click();
+  await app.button('Start over').click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.heading('Ingredients')).toBeInViewport();
+  await expect(app.dialog.heading('Start this dish over?')).toBeVisible();
+});
+
+test('a full-height sheet opens with its Close button in the viewport', async ({ app }) => {
+  await app.open('/recipe/red-lentil-dal/cook');
+  await app.button(/^Show ingredients/).click();
+  // This row enters the viewport only at the end of the opening animation.
+  await expect(app.checkbox(/baby spinach/)).toBeInViewport({ ratio: 1 });
+  await expect(app.dialog.button('Close')).toBeInViewport({ ratio: 1 });
+});

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '../../components/Column';
+import { DishPicture } from '../../components/DishPicture';
 import { Frame } from '../../components/Frame';
 import { Stack } from '../../components/Stack';
 import { StayAwake } from '../../components/StayAwake';
 import { TimerChips } from '../../components/TimerTray';
-import { space } from '../../constants/layout';
+import { corners, space } from '../../constants/layout';
 import { useLayout } from '../../context/LayoutContext';
 import { known, type Recipe } from '../../domain/content';
 import { freshCooking, stepReached } from '../../domain/cooking';
@@ -86,7 +87,12 @@ export function CookMode({ recipe, stepParam, onFinished }: CookModeProps) {
             </Swipeable>
           </Stack>
           <Stack gap={gap} style={roomy && styles.controlPane}>
-            {roomy && <Stack fill>{chips}</Stack>}
+            {roomy && (
+              <Stack fill gap={gap}>
+                {!short && <DishPicture recipe={recipe} version="large" style={styles.picture} />}
+                {chips}
+              </Stack>
+            )}
             {timerPinned && timer}
             <StepButtons
               first={order === 1}
@@ -107,4 +113,5 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   stepPane: { flex: 11 },
   controlPane: { flex: 9 },
+  picture: { ...corners.picture, flex: 1 },
 });

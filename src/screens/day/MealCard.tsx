@@ -22,7 +22,7 @@ interface MealCardProps {
 export function MealCard({ recipe, cooked, upNext }: MealCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { roomy, cramped, short } = useLayout();
+  const { roomy, cramped, short, narrow } = useLayout();
   const { markCooked, unmarkCooked } = useProgressActions();
   const large = upNext || roomy;
   const stacked = large || cramped;
@@ -41,7 +41,7 @@ export function MealCard({ recipe, cooked, upNext }: MealCardProps) {
             style={[styles.picture, { aspectRatio: roomy && !short ? 1.22 : 1.92 }]}
           />
         ) : (
-          <Thumbnail recipe={recipe} size={80} />
+          <Thumbnail recipe={recipe} size={narrow ? 56 : 80} />
         )}
         <Stack fill={!stacked} style={styles.words}>
           <Text size="caption" tone="quiet">

@@ -11,6 +11,7 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusText } from '../../components/StatusText';
 import { Heading } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useLayout } from '../../context/LayoutContext';
 import { MEAL_TYPES } from '../../domain/contentSchema';
 import { capitalize, counted } from '../../domain/words';
 import type { Filters } from './useLibrary';
@@ -28,6 +29,7 @@ const MEAL_OPTIONS = [
 
 export function LibraryHeader({ filters, count, onChange }: LibraryHeaderProps) {
   const { query, mealType, savedOnly } = filters;
+  const { narrow, largeText } = useLayout();
   return (
     <Stack gap="s">
       <Heading level={1}>Library</Heading>
@@ -35,7 +37,7 @@ export function LibraryHeader({ filters, count, onChange }: LibraryHeaderProps) 
         <TextField
           role="searchbox"
           label="Search dishes or ingredients"
-          placeholder="Search dishes or ingredients"
+          placeholder={narrow || largeText ? 'Search' : 'Search dishes or ingredients'}
           value={query}
           autoCapitalize="none"
           autoCorrect={false}

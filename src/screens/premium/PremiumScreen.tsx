@@ -81,6 +81,7 @@ export function PremiumScreen() {
     <SchemeContext value="dark">
       {focused && <StatusBar style="light" />}
       <PicturePage
+        preferSinglePane
         picture={<Tasters />}
         pictureRatio={0.68}
         buttons={<BackButton glyph={X} label="Close" disc="page" />}

@@ -21,6 +21,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { IngredientList } from './IngredientList';
 import { Method } from './Method';
 import { RecipeSummary } from './RecipeSummary';
+import { StartOverDialog } from './StartOverDialog';
 import { SwapSheet } from './SwapSheet';
 
 function OpenRecipe({ recipe }: { recipe: Recipe }) {
@@ -32,6 +33,8 @@ function OpenRecipe({ recipe }: { recipe: Recipe }) {
   const beingCooked = useCooking(recipe.id, (underWay) => underWay?.servings);
   const [chosenServings, setChosenServings] = useState<number>();
   const [swapping, setSwapping] = useState<{ lineId?: string }>();
+  // Held here because RecipeSummary remounts when a rotation moves it to the other pane.
+  const [isStartOverOpen, setIsStartOverOpen] = useState(false);
   const servings = beingCooked ?? chosenServings ?? household;
   const dish = useDish(recipe, servings);
 
@@ -57,14 +60,15 @@ function OpenRecipe({ recipe }: { recipe: Recipe }) {
           <SaveButton disc="page" recipe={recipe} />
         </>
       }
-      summary={<RecipeSummary recipe={recipe} />}
+      summary={<RecipeSummary recipe={recipe} onStartOver={() => setIsStartOverOpen(true)} />}
       footer={
-        <Row gap="xs">
+        <Row wrap gap="xs">
           <Button
             kind="outline"
             label="Swap"
             aria-label={swapsLocked ? 'Swap, locked' : undefined}
             leading={swapsLocked ? Lock : undefined}
+            style={styles.swap}
             onPress={() => openSwaps()}
           />
           <Button label={beingCooked ? 'Resume' : 'Cook'} style={styles.cook} onPress={cook} />
@@ -76,6 +80,9 @@ function OpenRecipe({ recipe }: { recipe: Recipe }) {
       <Method dish={dish} />
       {swapping && (
         <SwapSheet dish={dish} lineId={swapping.lineId} onClose={() => setSwapping(undefined)} />
+      )}
+      {isStartOverOpen && (
+        <StartOverDialog recipeId={recipe.id} onClose={() => setIsStartOverOpen(false)} />
       )}
     </PicturePage>
   );
@@ -90,4 +97,4 @@ export function RecipeScreen({ route }: StackScreenProps<'Recipe'>) {
   );
 }
 
-const styles = StyleSheet.create({ cook: { flex: 1, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ swap: { flexGrow: 1 }, cook: { flexGrow: 12 } });

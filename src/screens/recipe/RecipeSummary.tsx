@@ -11,8 +11,14 @@ import { useDish } from '../../hooks/useDish';
 import { themedStyles } from '../../hooks/useTheme';
 import { UnderWayNote } from './UnderWayNote';
 
-/** What a recipe is, whatever the number of servings. */
-export function RecipeSummary({ recipe }: { recipe: Recipe }) {
+/** The recipe details that do not depend on the servings count. */
+export function RecipeSummary({
+  recipe,
+  onStartOver,
+}: {
+  recipe: Recipe;
+  onStartOver: () => void;
+}) {
   const styles = useStyles();
   const dish = useDish(recipe, recipe.baseServings);
   const estimate = (nutrient: Nutrient) => Math.round(perServing(dish, nutrient));
@@ -31,7 +37,7 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }) {
         </Row>
         <Text tone="quiet">{recipe.intro}</Text>
       </Stack>
-      <UnderWayNote recipe={recipe} />
+      <UnderWayNote recipe={recipe} onStartOver={onStartOver} />
       <NutritionStrip
         kcal={estimate('energyKcal100g')}
         nutrients={[

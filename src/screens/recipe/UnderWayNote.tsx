@@ -1,7 +1,5 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import { useState } from 'react';
 
-import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Stack';
@@ -10,13 +8,11 @@ import { TextLink } from '../../components/TextLink';
 import { space } from '../../constants/layout';
 import type { Recipe } from '../../domain/content';
 import { stepReached } from '../../domain/cooking';
-import { useCooking, useCookingActions } from '../../hooks/useCooking';
+import { useCooking } from '../../hooks/useCooking';
 
-/** Says how far a dish under way has come, with the way to start it over. */
-export function UnderWayNote({ recipe }: { recipe: Recipe }) {
+/** Renders the current step and a Start over link while `recipe` has a cooking record. */
+export function UnderWayNote({ recipe, onStartOver }: { recipe: Recipe; onStartOver: () => void }) {
   const step = useCooking(recipe.id, (cooking) => cooking && stepReached(cooking, recipe));
-  const { end } = useCookingActions(recipe.id);
-  const [asking, setAsking] = useState(false);
   if (!step) return null;
   return (
     <Note style={{ paddingVertical: space.xxs }}>
@@ -25,21 +21,8 @@ export function UnderWayNote({ recipe }: { recipe: Recipe }) {
           <Icon glyph={CookingPot} />
           <Text size="small">{`You are on step ${step}`}</Text>
         </Row>
-        <TextLink label="Start over" onPress={() => setAsking(true)} />
+        <TextLink label="Start over" onPress={onStartOver} />
       </Row>
-      {asking && (
-        <Dialog
-          destructive
-          title="Start this dish over?"
-          message="Its timers stop, and it goes back to the first step."
-          confirmLabel="Start over"
-          onConfirm={() => {
-            setAsking(false);
-            end();
-          }}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </Note>
   );
 }

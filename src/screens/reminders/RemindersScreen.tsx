@@ -34,7 +34,7 @@ export function RemindersScreen() {
             glyph={BellOff}
             ground="caution"
             lead="Notifications are off for Sorrel."
-            text="Reminders are saved, but stay off until you allow notifications."
+            text="Your reminders are saved, but cannot ring until you allow notifications."
           >
             <Button
               small

@@ -7,7 +7,7 @@ import { Section } from '../../components/Eyebrow';
 import { Sheet } from '../../components/Sheet';
 import { Row, Stack } from '../../components/Stack';
 import { StatusText } from '../../components/StatusText';
-import { TARGET } from '../../constants/layout';
+import { space, TARGET } from '../../constants/layout';
 import { useCookbook } from '../../context/CookbookContext';
 import { useLayout } from '../../context/LayoutContext';
 import {
@@ -20,6 +20,7 @@ import {
 } from '../../domain/shopping/ranges';
 import { useChooseRange } from '../../hooks/useChooseRange';
 
+const DAYS_PER_ROW = 7;
 const TRIP_NAMES = ['First trip', 'Second trip', 'Third trip', 'Last trip'];
 
 export function DaysSheet({ range, onClose }: { range: DayRange; onClose: () => void }) {
@@ -59,7 +60,7 @@ export function DaysSheet({ range, onClose }: { range: DayRange; onClose: () => 
         ))}
       </Stack>
       <Section title="Or pick your own">
-        <Row wrap gap="xxs">
+        <Row wrap gap="xxs" style={{ maxWidth: DAYS_PER_ROW * (daySize + space.xxs) }}>
           {days.map(({ number }) => (
             <Chip
               key={number}
