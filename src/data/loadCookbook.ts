@@ -3,91 +3,130 @@ import type { z } from 'zod/v3';
 import {
   type Cookbook,
   type Day,
+  type Ingredient,
   ingredientOf,
   type Picture,
   type Recipe,
-  type RecipeFile,
 } from '../domain/content';
 import { daySchema, ingredientSchema, MEAL_TYPES, recipeFileSchema } from '../domain/contentSchema';
 import { recipeFaults } from '../domain/recipeFaults';
+import { createLazyCatalog } from './lazyCatalog';
 
-/** The content as it is bundled, before any check. */
+/** The bundled JSON, before validation. */
 export interface CookbookFiles {
   days: readonly { number?: unknown }[];
-  recipes: readonly { id?: unknown }[];
+  recipes: readonly { id?: unknown; mealType?: unknown }[];
   ingredients: readonly { id?: unknown }[];
   pictures: Record<string, Picture>;
 }
 
-function fail(subject: string, ...faults: string[]): never {
-  throw new Error(`${subject}: ${faults.join('; ')}`);
+function throwContentError(recordName: string, ...messages: string[]): never {
+  throw new Error(`${recordName}: ${messages.join('; ')}`);
 }
 
-function parse<S extends z.ZodTypeAny>(schema: S, file: unknown, subject: string): z.output<S> {
-  const { data, error } = schema.safeParse(file);
+function parseRecord<Schema extends z.ZodTypeAny>(
+  schema: Schema,
+  json: unknown,
+  recordName: string,
+): z.output<Schema> {
+  const { data, error } = schema.safeParse(json);
   if (!error) return data;
-  return fail(subject, ...error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`));
+  const messages = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  return throwContentError(recordName, ...messages);
 }
 
-function parseById<S extends z.ZodTypeAny>(
-  schema: S,
-  files: readonly { id?: unknown }[],
-  kind: string,
-): Map<string, z.output<S>> {
-  const byId = new Map<string, z.output<S>>();
-  for (const file of files) {
-    const id = String(file.id);
-    if (byId.has(id)) fail(`${kind} ${id}`, 'its id is used twice');
-    byId.set(id, parse(schema, file, `${kind} ${id}`));
+function indexById<Json extends { id?: unknown }>(records: readonly Json[], typeName: string) {
+  const recordsById = new Map<string, Json>();
+  for (const record of records) {
+    const id = String(record.id);
+    if (recordsById.has(id)) throwContentError(`${typeName} ${id}`, 'duplicate id');
+    recordsById.set(id, record);
   }
-  return byId;
+  return recordsById;
 }
 
-function completeRecipe(
-  file: RecipeFile,
+function parseDay(json: unknown, expectedNumber: number): Day {
+  const recordName = `Day ${expectedNumber}`;
+  const day = parseRecord(daySchema, json, recordName);
+  if (day.number !== expectedNumber) {
+    throwContentError(recordName, `number is ${day.number}, expected ${expectedNumber}`);
+  }
+  return day;
+}
+
+function parseRecipe(
+  json: CookbookFiles['recipes'][number],
   day: Day,
   ingredients: Cookbook['ingredients'],
   pictures: CookbookFiles['pictures'],
 ): Recipe {
-  const subject = `Recipe ${file.id}`;
-  const faults = recipeFaults(file, ingredients);
-  if (faults.length > 0) fail(subject, ...faults);
+  const recordName = `Recipe ${json.id}`;
+  const recipeFile = parseRecord(recipeFileSchema, json, recordName);
+  const errorMessages = recipeFaults(recipeFile, ingredients);
+  if (errorMessages.length > 0) throwContentError(recordName, ...errorMessages);
+  const picture = pictures[recipeFile.imageAsset];
+  if (!picture) throwContentError(recordName, `unknown imageAsset "${recipeFile.imageAsset}"`);
   return {
-    ...file,
+    ...recipeFile,
     day: day.number,
     premium: day.premium,
-    picture: pictures[file.imageAsset] ?? fail(subject, `"${file.imageAsset}" is not a picture`),
-    ingredients: file.ingredients.map((line) => ({
+    picture,
+    ingredients: recipeFile.ingredients.map((line) => ({
       ...line,
       aisle: ingredientOf({ ingredients }, line.ingredientId).aisle,
       swapIds: line.swaps.map(({ ingredientId }) => ingredientId),
     })),
-    steps: file.steps.map((step, index) => ({ ...step, order: index + 1 })),
+    steps: recipeFile.steps.map((step, index) => ({ ...step, order: index + 1 })),
   };
 }
 
-/** Checks the content and joins it up. Throws an error that names the file and its fault. */
-export function loadCookbook(files: CookbookFiles): Cookbook {
-  const ingredients = parseById(ingredientSchema, files.ingredients, 'Ingredient');
-  const recipeFiles = parseById(recipeFileSchema, files.recipes, 'Recipe');
-  const recipes = new Map<string, Recipe>();
+function createIngredientCatalog(files: CookbookFiles): Cookbook['ingredients'] {
+  const loadersById = new Map<string, () => Ingredient>();
+  for (const [id, json] of indexById(files.ingredients, 'Ingredient')) {
+    loadersById.set(id, () => parseRecord(ingredientSchema, json, `Ingredient ${id}`));
+  }
+  return createLazyCatalog(loadersById);
+}
 
-  const days = files.days.map((dayFile, index) => {
-    const subject = `Day ${index + 1}`;
-    const day = parse(daySchema, dayFile, subject);
-    if (day.number !== index + 1) fail(subject, `it is numbered ${day.number}`);
+/** Throws unless each recipe is assigned to exactly one meal of `days`, of its own `mealType`. */
+function createRecipeCatalog(
+  files: CookbookFiles,
+  days: readonly Day[],
+  ingredients: Cookbook['ingredients'],
+): Cookbook['recipes'] {
+  const jsonById = indexById(files.recipes, 'Recipe');
+  const loadersById = new Map<string, () => Recipe>();
+
+  for (const day of days) {
+    const recordName = `Day ${day.number}`;
     for (const mealType of MEAL_TYPES) {
       const id = day.mealIds[mealType];
-      const file = recipeFiles.get(id);
-      if (file?.mealType !== mealType) fail(subject, `"${id}" is not a ${mealType} recipe`);
-      if (recipes.has(id)) fail(subject, `"${id}" is already on another day`);
-      recipes.set(id, completeRecipe(file, day, ingredients, files.pictures));
+      const json = jsonById.get(id);
+      if (json?.mealType !== mealType) {
+        throwContentError(recordName, `"${id}" is not a ${mealType} recipe`);
+      }
+      if (loadersById.has(id)) throwContentError(recordName, `"${id}" is already on another day`);
+      loadersById.set(id, () => parseRecipe(json, day, ingredients, files.pictures));
     }
-    return day;
-  });
-
-  for (const id of recipeFiles.keys()) {
-    if (!recipes.has(id)) fail(`Recipe ${id}`, 'no day has it');
   }
-  return { days, recipes, ingredients };
+  for (const id of jsonById.keys()) {
+    if (!loadersById.has(id)) throwContentError(`Recipe ${id}`, 'not in the mealIds of any day');
+  }
+  return createLazyCatalog(loadersById);
+}
+
+/**
+ * Validates the days immediately, and each recipe and ingredient on its first read, so that the
+ * first screen waits only for its own content. `validateCookbook` validates the rest.
+ */
+export function loadCookbook(files: CookbookFiles): Cookbook {
+  const days = files.days.map((json, index) => parseDay(json, index + 1));
+  const ingredients = createIngredientCatalog(files);
+  return { days, ingredients, recipes: createRecipeCatalog(files, days, ingredients) };
+}
+
+/** Reads every ingredient and recipe of `cookbook`. Throws an error that names the first invalid one. */
+export function validateCookbook(cookbook: Cookbook) {
+  cookbook.ingredients.values();
+  cookbook.recipes.values();
 }

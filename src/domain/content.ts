@@ -48,11 +48,19 @@ export interface Recipe extends RecipeFile {
   picture: Picture;
 }
 
+/** A read-only collection indexed by id. */
+export interface Catalog<Item> {
+  size: number;
+  has(id: string): boolean;
+  get(id: string): Item | undefined;
+  values(): Iterable<Item>;
+}
+
 export interface Cookbook {
   days: readonly Day[];
   /** In the order of the plan. */
-  recipes: ReadonlyMap<string, Recipe>;
-  ingredients: ReadonlyMap<string, Ingredient>;
+  recipes: Catalog<Recipe>;
+  ingredients: Catalog<Ingredient>;
 }
 
 /** Unwraps a look-up that the checks at load have already vouched for. */

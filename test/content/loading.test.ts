@@ -1,7 +1,9 @@
-import { loadCookbook } from '../../src/data/loadCookbook';
+import { loadCookbook, validateCookbook } from '../../src/data/loadCookbook';
 import { filesOf, food, line, swap } from '../support/fixtures';
 
 const FOODS = [food('rice'), food('quinoa'), food('oil', { baseUnit: 'tsp' }), food('butter')];
+
+const validateFiles = (files) => validateCookbook(loadCookbook(files));
 
 function filesWith(fields = {}, foods = FOODS) {
   const pilaf = {
@@ -27,6 +29,11 @@ test('a sound recipe loads, with its day, aisles, swap ids and step numbers fill
     ingredients: [{ aisle: 'produce', swapIds: ['quinoa'] }, { swapIds: [] }],
     steps: [{ order: 1 }],
   });
+});
+
+test('an invalid recipe throws on its first read', () => {
+  const { recipes } = loadCookbook(filesWith({ minutes: -1 }));
+  expect(() => recipes.get('pilaf')).toThrow('Recipe pilaf: minutes');
 });
 
 describe('a broken recipe is refused by name', () => {
@@ -75,7 +82,7 @@ describe('a broken recipe is refused by name', () => {
       { steps: [{ text: 'Fry {rice}.', timer: 60 }] },
       'steps.0: Unrecognized key',
     ],
-    ['a missing picture', { imageAsset: 'risotto' }, '"risotto" is not a picture'],
+    ['a missing picture', { imageAsset: 'risotto' }, 'unknown imageAsset "risotto"'],
     [
       'a swap to an unknown ingredient',
       withSwaps([swap('farro', 150, 'g')]),
@@ -107,7 +114,7 @@ describe('a broken recipe is refused by name', () => {
       'step 1 of the "butter" swap is also rewritten by a swap of "rice"',
     ],
   ])('%s', (_, fields, fault) => {
-    expect(() => loadCookbook(filesWith(fields))).toThrow(`Recipe pilaf: ${fault}`);
+    expect(() => validateFiles(filesWith(fields))).toThrow(`Recipe pilaf: ${fault}`);
   });
 });
 
@@ -116,9 +123,9 @@ describe('a broken ingredient is refused by name', () => {
     ['an unknown allergen', food('miso', { allergens: ['soya'] }), 'Ingredient miso: allergens.0'],
     ['a short USDA code', food('milk', { sourceCode: '1079' }), 'Ingredient milk: sourceCode'],
     ['no prep tips', food('kale', { prepTips: [] }), 'Ingredient kale: prepTips'],
-    ['an id that is taken', food('rice'), 'Ingredient rice: its id is used twice'],
+    ['an id that is taken', food('rice'), 'Ingredient rice: duplicate id'],
   ])('%s', (_, broken, message) => {
-    expect(() => loadCookbook(filesWith({}, [...FOODS, broken]))).toThrow(message);
+    expect(() => validateFiles(filesWith({}, [...FOODS, broken]))).toThrow(message);
   });
 });
 
@@ -131,7 +138,7 @@ describe('a broken plan is refused by name', () => {
   }
 
   test.each([
-    ['a day out of order', withDayTwo({ number: 3 }), 'it is numbered 3'],
+    ['a day out of order', withDayTwo({ number: 3 }), 'number is 3, expected 2'],
     ['a meal with no recipe', withDayTwo({}, { lunch: 'soup' }), '"soup" is not a lunch recipe'],
     [
       'a breakfast for dinner',
@@ -144,12 +151,12 @@ describe('a broken plan is refused by name', () => {
       '"pilaf" is already on another day',
     ],
   ])('%s', (_, files, fault) => {
-    expect(() => loadCookbook(files)).toThrow(`Day 2: ${fault}`);
+    expect(() => validateFiles(files)).toThrow(`Day 2: ${fault}`);
   });
 
   test('a recipe on no day', () => {
     const files = filesWith();
     files.recipes.push({ ...files.recipes[0], id: 'spare' });
-    expect(() => loadCookbook(files)).toThrow('Recipe spare: no day has it');
+    expect(() => validateFiles(files)).toThrow('Recipe spare: not in the mealIds of any day');
   });
 });

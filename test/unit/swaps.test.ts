@@ -32,7 +32,8 @@ const cookbook = cookbookOf(
     { id: 'pesto', day: 9, ingredients: [line('walnuts', 50, 'g')] },
   ],
 );
-const { pilaf, porridge } = Object.fromEntries(cookbook.recipes);
+const pilaf = cookbook.recipes.get('pilaf');
+const porridge = cookbook.recipes.get('porridge');
 
 const withQuinoa = withSwap([], pilaf, 'rice', 'quinoa');
 const pilafWith = (choices, servings = 2) => resolveRecipe(cookbook, pilaf, servings, choices);
