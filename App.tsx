@@ -3,25 +3,22 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { AppProviders } from './src/context/AppProviders';
 import type { Cookbook } from './src/domain/content';
-import { type Place, RootNavigator } from './src/navigation/RootNavigator';
-import { loadFonts } from './src/services/fonts';
+import { RootNavigator, type RootNavigationState } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/services';
 import { observable } from './src/store/observable';
 import { openStore, type Store } from './src/store/store';
 
-/** Starts loading at once, and gives the root component. What it loads outlives any remount. */
+/** Returns the root component. Its store, cookbook and navigation state persist across remounts. */
 export function createApp(loadContent: () => Cookbook, services: Services) {
   void preventAutoHideAsync();
-  const place = observable<Place>(undefined);
-  const opened = observable<Store | undefined>(undefined);
-  const opening = openStore(services.storage, () => services.locale.units());
-  // Settled, not fulfilled: the app is still usable in the system's typeface.
-  void Promise.allSettled([loadFonts()]).then(async () => opened.set(await opening));
-  // Last, so that the content is checked while the device reads storage and fonts.
+  const navigationState = observable<RootNavigationState>(undefined);
+  const loadedStore = observable<Store | undefined>(undefined);
+  void openStore(services.storage, () => services.locale.units()).then(loadedStore.set);
+  // After `openStore`, so that content validation overlaps the native storage reads.
   const cookbook = loadContent();
 
   return function App() {
-    const store = useSyncExternalStore(opened.subscribe, opened.get);
+    const store = useSyncExternalStore(loadedStore.subscribe, loadedStore.get);
     useEffect(() => {
       if (store) hideSplash();
     }, [store]);
@@ -29,7 +26,7 @@ export function createApp(loadContent: () => Cookbook, services: Services) {
     if (!store) return null;
     return (
       <AppProviders cookbook={cookbook} services={services} store={store}>
-        <RootNavigator place={place} />
+        <RootNavigator navigationState={navigationState} />
       </AppProviders>
     );
   };

@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import colors from './assets/brand/colors.json';
+import fonts from './assets/fonts.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.sorrel.reset';
@@ -71,6 +72,19 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-font',
+      {
+        // iOS resolves `fontFamily` by PostScript name. Android registers each font under the same name.
+        ios: { fonts: Object.values(fonts).map(({ path }) => path) },
+        android: {
+          fonts: Object.values(fonts).map(({ postScriptName, path, weight }) => ({
+            fontFamily: postScriptName,
+            fontDefinitions: [{ path, weight }],
+          })),
+        },
+      },
     ],
     'expo-iap',
     // The app is in English only, so a right-to-left phone must not mirror it.

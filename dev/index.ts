@@ -3,6 +3,6 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '../App';
 import { cookbookFiles } from '../src/data/cookbookFiles';
 import { loadCookbook } from '../src/data/loadCookbook';
-import { devServices } from './services';
+import { createDevServices } from './services';
 
-registerRootComponent(createApp(() => loadCookbook(cookbookFiles), devServices()));
+registerRootComponent(createApp(() => loadCookbook(cookbookFiles), createDevServices()));

@@ -1,9 +1,11 @@
+import fonts from '../../assets/fonts.json';
+
 export const fontFamily = {
-  regular: 'DMSans_400Regular',
-  medium: 'DMSans_500Medium',
-  bold: 'DMSans_700Bold',
+  regular: fonts.regular.postScriptName,
+  medium: fonts.medium.postScriptName,
+  bold: fonts.bold.postScriptName,
   /** For the wordmark and large numerals only. */
-  serif: 'PlayfairDisplay_400Regular',
+  serif: fonts.serif.postScriptName,
 };
 
 function size(fontSize: number, lineHeight: number) {

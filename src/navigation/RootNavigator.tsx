@@ -20,11 +20,11 @@ import type { Settable } from '../store/observable';
 import { linksFor } from './links';
 import { StackNavigator } from './StackNavigator';
 
-export type Place = NavigationState | undefined;
+export type RootNavigationState = NavigationState | undefined;
 
 interface RootNavigatorProps {
-  /** The open screens, kept outside React: Android remounts the app when the text size changes. */
-  place: Settable<Place>;
+  /** Held outside React, because Android remounts the root when the font scale changes. */
+  navigationState: Settable<RootNavigationState>;
 }
 
 /** What the first screen does not wait for. */
@@ -40,7 +40,7 @@ function Background() {
   return <ToastHost />;
 }
 
-export function RootNavigator({ place }: RootNavigatorProps) {
+export function RootNavigator({ navigationState }: RootNavigatorProps) {
   const cookbook = useCookbook();
   const dark = useScheme() === 'dark';
   const { page } = useColors();
@@ -49,15 +49,15 @@ export function RootNavigator({ place }: RootNavigatorProps) {
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => <CrashPage onRetry={resetErrorBoundary} />}
-      onReset={() => place.set(undefined)}
+      onReset={() => navigationState.set(undefined)}
     >
       <StatusBar style={dark ? 'light' : 'dark'} />
       <NavigationContainer
         theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
         linking={linksFor(cookbook)}
         documentTitle={{ enabled: false }}
-        initialState={place.get()}
-        onStateChange={place.set}
+        initialState={navigationState.get()}
+        onStateChange={navigationState.set}
         onReady={() => requestAnimationFrame(() => setDrawn(true))}
       >
         <StorageNotice>

@@ -6,6 +6,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 import colors from '../../assets/brand/colors.json';
+import fonts from '../../assets/fonts.json';
 import { version } from '../../package.json';
 
 const ROOT = path.join(__dirname, '../..');
@@ -210,5 +211,21 @@ describe('the iOS project', () => {
       undefined,
       'dark',
     ]);
+  });
+});
+
+describe.each(Object.values(fonts))('the font $postScriptName', (font) => {
+  test('has that name in its file', () => {
+    const utf16BigEndianName = Buffer.from(font.postScriptName, 'utf16le').swap16();
+    expect(fs.readFileSync(require.resolve(font.path)).includes(utf16BigEndianName)).toBe(true);
+  });
+
+  test('is embedded in the iOS project', () => {
+    expect(readPlist('Info.plist').UIAppFonts).toContain(path.basename(font.path));
+  });
+
+  test('is registered in the Android project', () => {
+    const mainApplication = read('android/app/src/main/java/app/sorrel/reset/MainApplication.kt');
+    expect(mainApplication).toContain(`addCustomFont(this, "${font.postScriptName}"`);
   });
 });

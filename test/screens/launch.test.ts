@@ -35,7 +35,7 @@ describe('a crash in a screen', () => {
     // React logs every error that a boundary catches.
     console.error.mockImplementation(() => undefined);
     recipe = { ...cookbook.recipes.get('red-lentil-dal'), steps: undefined };
-    const recipes = new Map(cookbook.recipes).set(recipe.id, recipe);
+    const recipes = new Map([...cookbook.recipes.values(), recipe].map((item) => [item.id, item]));
     await launch(undefined, { cookbook: { ...cookbook, recipes } });
     await tap('Lunch cooked', 'checkbox');
     await tap(/Red lentil dal/);
