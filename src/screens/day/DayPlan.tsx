@@ -5,6 +5,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { type Day, mealsOf } from '../../domain/content';
 import { cookedMeals, isCompleted } from '../../domain/progress';
 import { useIsLocked } from '../../hooks/useAccess';
+import { useAfterFirstRender } from '../../hooks/useAfterFirstRender';
 import { useRecords } from '../../hooks/useRecords';
 import { DayCompletion } from './DayCompletion';
 import { LockedDay } from './LockedDay';
@@ -18,6 +19,7 @@ export function DayPlan({ day }: { day: Day }) {
   const progress = useRecords('progress');
   const isLocked = useIsLocked();
   const { roomy } = useLayout();
+  const isAfterFirstRender = useAfterFirstRender();
   if (isLocked(day)) return <LockedDay day={day} />;
 
   const meals = mealsOf(cookbook, day);
@@ -38,13 +40,15 @@ export function DayPlan({ day }: { day: Day }) {
           />
         ))}
       </Columns>
-      <Columns gap="m">
-        {roomy ? notes : shopping}
-        <Stack gap="m">
-          {roomy ? shopping : notes}
-          <DayCompletion day={day} />
-        </Stack>
-      </Columns>
+      {isAfterFirstRender && (
+        <Columns gap="m">
+          {roomy ? notes : shopping}
+          <Stack gap="m">
+            {roomy ? shopping : notes}
+            <DayCompletion day={day} />
+          </Stack>
+        </Columns>
+      )}
     </>
   );
 }

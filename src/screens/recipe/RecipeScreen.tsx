@@ -14,6 +14,7 @@ import { StayAwake } from '../../components/StayAwake';
 import { PREMIUM_TOOL } from '../../domain/access';
 import type { Recipe } from '../../domain/content';
 import { useGate, useIsLocked } from '../../hooks/useAccess';
+import { useAfterFirstRender } from '../../hooks/useAfterFirstRender';
 import { useCooking, useCookingActions } from '../../hooks/useCooking';
 import { useDish, useRecipe } from '../../hooks/useDish';
 import { usePreference } from '../../hooks/usePreference';
@@ -37,6 +38,7 @@ function OpenRecipe({ recipe }: { recipe: Recipe }) {
   const [isStartOverOpen, setIsStartOverOpen] = useState(false);
   const servings = beingCooked ?? chosenServings ?? household;
   const dish = useDish(recipe, servings);
+  const isAfterFirstRender = useAfterFirstRender();
 
   const openSwaps = (lineId?: string) => gate(PREMIUM_TOOL, () => setSwapping({ lineId }));
 
@@ -76,8 +78,12 @@ function OpenRecipe({ recipe }: { recipe: Recipe }) {
       }
     >
       <StayAwake />
-      <IngredientList dish={dish} onServings={changeServings} onSwap={openSwaps} />
-      <Method dish={dish} />
+      {isAfterFirstRender && (
+        <>
+          <IngredientList dish={dish} onServings={changeServings} onSwap={openSwaps} />
+          <Method dish={dish} />
+        </>
+      )}
       {swapping && (
         <SwapSheet dish={dish} lineId={swapping.lineId} onClose={() => setSwapping(undefined)} />
       )}
