@@ -91,7 +91,6 @@ export const entitlementSchema = z.object({
 });
 
 export type DayProgress = z.infer<typeof dayProgressSchema>;
-export type SavedRecipe = z.infer<typeof savedRecipeSchema>;
 export type SwapChoice = z.infer<typeof swapChoiceSchema>;
 export type ShoppingCheck = z.infer<typeof shoppingCheckSchema>;
 export type OwnItem = z.infer<typeof ownItemSchema>;

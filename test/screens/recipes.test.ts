@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { swapped } from '../content/cookbook';
-import { buyer, confirm, control, heading, launch, rendered, tap } from '../support/phone';
+import { SECOND } from '../support/fixtures';
+import { buyer, confirm, control, heading, launch, rendered, tap, wait } from '../support/phone';
 import { storedIn } from '../support/stored';
 
 test('a free user’s Library lists open recipes first, and locked ones by title and time', async () => {
@@ -38,6 +39,7 @@ test('a swap reaches the other recipes only when asked to, and the original stay
 test('a meal cooked ahead counts for its own day', async () => {
   await launch('/recipe/huevos-rancheros/cook', { disk: buyer() });
   while (screen.queryByRole('button', { name: 'Next' })) await tap('Next');
+  await wait(SECOND);
   await tap('Mark meal cooked');
   expect(control('Breakfast cooked', 'checkbox')).not.toBeChecked();
   await tap('Overview');

@@ -18,7 +18,7 @@ export const PREFERENCES = {
 };
 
 /** The disk of someone who has accepted the notice. */
-export const freeUser = (values = {}) => diskWith({ preferences: PREFERENCES, ...values });
+const freeUser = (values = {}) => diskWith({ preferences: PREFERENCES, ...values });
 
 export const buyer = (values = {}) =>
   freeUser({ entitlement: { premium: true, productId: 'sorrel.premium' }, ...values });

@@ -1,7 +1,6 @@
 import { resized, type Solid } from '../layers/pieces';
 import {
   cos,
-  hypot,
   min,
   sin,
   smoothMax,
@@ -12,7 +11,7 @@ import {
 } from '../renderer/math';
 import { cells, fractal3, noise2, noise3 } from '../renderer/noise';
 import type { Random } from '../renderer/random';
-import { capsule } from '../renderer/shapes';
+import { capsule, createSphereUnion } from '../renderer/shapes';
 import type { Piece } from '../renderer/solids';
 import { material, mix, stain } from '../renderer/surface';
 
@@ -35,12 +34,7 @@ function floret(random: Random): Piece {
   });
   const crotch: Vector = [-38, 0, 0];
   const branches = clusters.slice(10);
-  const crown = (x: number, y: number, z: number) => {
-    let d = 99;
-    for (const { center, radius } of clusters)
-      d = min(d, hypot(x - center[0], y - center[1], z - center[2]) - radius);
-    return d;
-  };
+  const crown = createSphereUnion(clusters);
   const stalk = (x: number, y: number, z: number) => {
     let d = capsule(x, y, z, foot, fork, 14);
     for (const { center } of branches) d = smoothMin(d, capsule(x, y, z, crotch, center, 6.5), 4);

@@ -2,7 +2,6 @@ import { resized, type Solid } from '../layers/pieces';
 import {
   bell,
   cos,
-  hypot,
   min,
   sin,
   smoothMax,
@@ -12,7 +11,7 @@ import {
 } from '../renderer/math';
 import { cells, fractal3, noise3 } from '../renderer/noise';
 import type { Random } from '../renderer/random';
-import { capsule } from '../renderer/shapes';
+import { capsule, createSphereUnion } from '../renderer/shapes';
 import type { Piece } from '../renderer/solids';
 import { material, mix } from '../renderer/surface';
 
@@ -34,12 +33,7 @@ function floret(random: Random, halved: boolean): Piece {
     cluster(spread, random(30, 38), halved ? -19 : random(14, 22)),
   );
   const clusters = [...rim, ...dome, cluster(0, 6, halved ? -22 : 22)];
-  const crown = (x: number, y: number, z: number) => {
-    let nearest = 99;
-    for (const { center, radius } of clusters)
-      nearest = min(nearest, hypot(x - center[0], y - center[1], z - center[2]) - radius);
-    return nearest;
-  };
+  const crown = createSphereUnion(clusters);
   const stalk = (x: number, y: number, z: number) => {
     let nearest = capsule(x, y, z, foot, crotch, 14);
     for (const { center } of rim)

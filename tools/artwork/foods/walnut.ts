@@ -1,4 +1,3 @@
-import type { Solid } from '../layers/pieces';
 import { abs, bell, max, sin, smoothMax, smoothMin, smoothstep } from '../renderer/math';
 import { fractal3, noise2, noise3 } from '../renderer/noise';
 import type { Random } from '../renderer/random';
@@ -7,7 +6,7 @@ import type { Piece } from '../renderer/solids';
 import { material, mix } from '../renderer/surface';
 
 /** A walnut half: a clean oval of two wings, each with one long wandering furrow, either side of a keel. */
-export function walnut(random: Random, quarter = false): Piece {
+export function walnut(random: Random): Piece {
   const seed = random(0, 99);
   const length = random(48, 57);
   const pitch = random(5.8, 7.6);
@@ -30,14 +29,14 @@ export function walnut(random: Random, quarter = false): Piece {
         5 + 9 * smoothstep(-28, -56, x) - abs(y + 1.5 * noise2(x, y, 20, seed)),
         8,
       );
-      const kernel =
+      return (
         0.6 *
         smoothMin(
           wings + 6.5 * furrow(x, y) + 2.2 * noise3(x, y, z, 24, seed),
           ellipsoid(x - 8, y, z, length - 12, 5.5, 14),
           2,
-        );
-      return quarter ? max(kernel, 4 - y) : kernel;
+        )
+      );
     },
     grain: (x, y, z) => 0.25 * noise3(x, y * 0.6, z, 7, seed),
     paint(x, y, z, surface) {
@@ -75,5 +74,3 @@ export function choppedWalnut(random: Random): Piece {
     },
   };
 }
-
-export const walnutQuarter: Solid = (random) => walnut(random, true);

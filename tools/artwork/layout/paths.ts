@@ -13,11 +13,6 @@ export function arc(center: Point, radius: number, from: number, to: number): Pa
   return (t) => polar(center, radius, lerp(from, to, t));
 }
 
-export function spiral(center: Point, [inner, outer]: Point, from: number, to: number): Path {
-  return (t) =>
-    polar(center, lerp(inner, outer, t) * (1 + 0.1 * noise2(t, from, 0.25)), lerp(from, to, t));
-}
-
 /** The loose back-and-forth of a spoon, swinging about `swing` to either side. */
 export function zigzag(from: Point, to: Point, swing: number, passes: number): Path {
   const middle = line(from, to);

@@ -31,3 +31,14 @@ export function capsule(x: number, y: number, z: number, from: Vector, to: Vecto
   const t = clamp((px * dx + py * dy + pz * dz) / (dx * dx + dy * dy + dz * dz));
   return hypot(px - dx * t, py - dy * t, pz - dz * t) - radius;
 }
+
+/** Returns the signed distance function of the union of `spheres`, capped at 99. */
+export function createSphereUnion(spheres: readonly { center: Vector; radius: number }[]) {
+  return (x: number, y: number, z: number) => {
+    let minDistance = 99;
+    for (const { center, radius } of spheres) {
+      minDistance = min(minDistance, hypot(x - center[0], y - center[1], z - center[2]) - radius);
+    }
+    return minDistance;
+  };
+}
