@@ -48,7 +48,7 @@ interface IngredientLineProps extends Pick<SwapButtonProps, 'onSwap'> {
   line: ResolvedLine;
 }
 
-const AMOUNT_WIDTH = 72;
+const AMOUNT_COLUMN_WIDTH = { metric: 72, us: 88 };
 
 export function IngredientLine({ line, onSwap }: IngredientLineProps) {
   const { written, swap, ingredient, amount, note } = line;
@@ -56,7 +56,8 @@ export function IngredientLine({ line, onSwap }: IngredientLineProps) {
   const navigation = useNavigation();
   const { fontScale, largeText } = useLayout();
   const original = generalName(ingredientOf(useCookbook(), written.ingredientId));
-  const quantity = amountText(amount, ingredient, usePreference('units'));
+  const units = usePreference('units');
+  const quantity = amountText(amount, ingredient, units);
   const name = nameFor(amount, ingredient);
   const swapped = swap && `Swapped from ${original}`;
 
@@ -69,7 +70,9 @@ export function IngredientLine({ line, onSwap }: IngredientLineProps) {
         onPress={() => navigation.navigate('Ingredient', { id: ingredient.id })}
       >
         {!largeText && (
-          <Text style={{ width: AMOUNT_WIDTH * fontScale }}>{quantity.replace(' (', '\n(')}</Text>
+          <Text style={{ width: AMOUNT_COLUMN_WIDTH[units] * fontScale }}>
+            {quantity.replace(' (', '\n(')}
+          </Text>
         )}
         <Stack fill>
           <Text face="bold">{capitalize(name)}</Text>
