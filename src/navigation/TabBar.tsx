@@ -14,7 +14,7 @@ import { corners, space } from '../constants/layout';
 import { useLayout } from '../context/LayoutContext';
 import { themedStyles } from '../hooks/useTheme';
 import type { TabParams } from './routes';
-import { usePreloadedTabs } from './usePreloadedTabs';
+import { usePreloading } from './usePreloading';
 
 const GLYPHS: Record<keyof TabParams, Glyph> = {
   Today: Sun,
@@ -71,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { short, fontScale } = useLayout();
   const edge = short ? space.xxs : space.xs;
   const { left, right, bottom } = insets;
-  usePreloadedTabs(navigation);
+  usePreloading(navigation);
   return (
     <View style={[styles.band, { paddingLeft: left, paddingRight: right }]}>
       <TimerTray />
